@@ -1,0 +1,7 @@
+export const CATEGORIES = ['restaurant', 'bar', 'cafe', 'culture', 'outdoors', 'nightlife'];
+
+export const DIETS = ['vegetarian', 'vegan', 'gluten_free', 'halal', 'kosher'];
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
