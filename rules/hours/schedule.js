@@ -20,9 +20,12 @@ import {
  *
  * Imported hours may also have:
  *
- *   holidays      Days, as 'MM-DD' for every year or as a date, on which `holidayWeek` replaces `week`.
- *   seasons       [{ from: 'MM-DD', to: 'MM-DD', week, holidayWeek }], replacing both weeks every year.
+ *   seasons       [{ spans: [[from, to]], week, holidayWeek }]; the first to hold a date replaces both weeks.
+ *   holidays      The days on which `holidayWeek` replaces `week`.
+ *   knownUntil    The last date for which rules such as "week 30" were worked out.
  *   note, mayDifferOnHolidays
+ *
+ * A day in `spans` or `holidays` is a date, or 'MM-DD' for every year.
  *
  * An opening is [open, close] in minutes from its day's midnight. A night belongs to the day on which
  * it began, so a close may pass 1440. A third number marks an open end: the venue may stay open until then.
@@ -50,6 +53,11 @@ export const hoursFromWeek = (week) =>
 
 export const scheduleFromHours = (hours) => (hours ? { week: weekFromHours(hours) } : null);
 
+function holds([from, to], date) {
+    const day = date.slice(-from.length);
+    return from <= day && day <= to;
+}
+
 /** What holds on one date: its openings (null when unknown), and which part of the schedule gave them. */
 export function dayPlanOn(schedule, date) {
     if (!schedule) return { kind: 'usual', openings: null };
@@ -60,9 +68,10 @@ export function dayPlanOn(schedule, date) {
     const special = schedule.specialDays?.find((day) => day.date === date);
     if (special) return { kind: 'special', openings: special.openings, note: special.note };
 
-    const monthDay = date.slice(5);
-    const season = schedule.seasons?.find(({ from, to }) => from <= monthDay && monthDay <= to) ?? schedule;
-    const isHoliday = season.holidayWeek && schedule.holidays.some((day) => day === monthDay || day === date);
+    if (date > schedule.knownUntil) return { kind: 'usual', openings: null };
+
+    const season = schedule.seasons?.find(({ spans }) => spans.some((span) => holds(span, date))) ?? schedule;
+    const isHoliday = season.holidayWeek && schedule.holidays.some((day) => date.endsWith(day));
     const week = isHoliday ? season.holidayWeek : season.week;
     return { kind: isHoliday ? 'holiday' : 'usual', openings: week?.[weekdayOf(date)] ?? null };
 }
@@ -97,6 +106,10 @@ export function isOpenAt(schedule, local) {
         covers(openingsOn(schedule, addDays(date, -1)), minute + DAY_MINUTES)
     );
 }
+
+/** Whether each of `days` days from a date has known hours. */
+export const isKnownFrom = (schedule, from, days) =>
+    Array.from({ length: days }, (_, day) => openingsOn(schedule, addDays(from, day))).every(Boolean);
 
 /** Every opening that overlaps `days` days from a date, whole, with those that touch joined. */
 export function intervalsFrom(schedule, from, days) {
