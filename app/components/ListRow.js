@@ -1,0 +1,38 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, sizes, space } from '../styles';
+import IconDisc from './IconDisc';
+import Tappable from './Tappable';
+import Text from './Text';
+
+/** `right` sits outside the pressed area, so it may hold buttons of its own. */
+export default function ListRow({ title, subtitle, icon, left, right, color, divider = true, style, ...props }) {
+    const Body = props.onPress ? Tappable : View;
+    return (
+        <View style={[layout.row, divider && layout.divider, style]}>
+            <Body style={styles.body} {...props}>
+                {icon ? <IconDisc icon={icon} color={color} size={36} /> : left}
+                <View style={layout.fill}>
+                    <Text variant="large" color={color} style={styles.title}>
+                        {title}
+                    </Text>
+                    {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+                </View>
+                {props.onPress && right === undefined && <ChevronRight size={18} color={colors.secondary} />}
+            </Body>
+            {right}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: {
+        flex: 1,
+        minHeight: sizes.button,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingVertical: space.sm + 2,
+    },
+    title: { fontWeight: '600' },
+});

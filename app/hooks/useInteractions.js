@@ -1,0 +1,3 @@
+export function useRecordView(_targetId) {}
+
+export function recordTap(_targetId) {}

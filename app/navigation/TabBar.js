@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import Tappable from '../components/Tappable';
+import Text from '../components/Text';
+import { haptics } from '../services/haptics';
+import { colors, glows, layout, radii, sizes, space } from '../styles';
+
+export default function TabBar({ state, descriptors, navigation, insets }) {
+    function handlePress(route) {
+        haptics.light();
+        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+    }
+
+    return (
+        <View role="tablist" style={[layout.bottomBar, styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+            {state.routes.map((route, index) => {
+                const { tabBarIcon: Icon } = descriptors[route.key].options;
+                const selected = index === state.index;
+                return (
+                    <Tappable
+                        key={route.key}
+                        role="tab"
+                        label={route.name}
+                        selected={selected}
+                        onPress={() => handlePress(route)}
+                        style={styles.tab}
+                    >
+                        <View style={[layout.center, styles.disc, selected && styles.activeDisc]}>
+                            <Icon size={22} color={selected ? colors.accent : colors.text} />
+                        </View>
+                        <Text
+                            variant="caption"
+                            bold={selected}
+                            color={selected ? 'text' : 'secondary'}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.15}
+                        >
+                            {route.name}
+                        </Text>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', paddingTop: space.sm + 2 },
+    tab: { flex: 1, alignItems: 'center', gap: space.xs },
+    disc: {
+        width: sizes.touch,
+        height: sizes.touch,
+        borderRadius: radii.pill,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.field,
+    },
+    activeDisc: { borderColor: colors.accentLine, backgroundColor: colors.accentTint, boxShadow: glows.accent },
+});

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Store from 'lucide-react-native/icons/store';
+import Ticket from 'lucide-react-native/icons/ticket';
+import User from 'lucide-react-native/icons/user';
+import ErrorBoundary from '../components/ErrorBoundary';
+import { useCity } from '../context/CityContext';
+import { useSession } from '../context/SessionContext';
+import BusinessScreen from '../screens/BusinessScreen';
+import ExploreScreen from '../screens/ExploreScreen';
+import FeedScreen from '../screens/FeedScreen';
+import FirstRunScreen from '../screens/FirstRunScreen';
+import MapScreen from '../screens/MapScreen';
+import ProfileScreen from '../screens/ProfileScreen';
+import TicketsScreen from '../screens/TicketsScreen';
+import { motion } from '../styles';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export const TABS = [
+    { name: 'Feed', path: 'app/feed', component: FeedScreen, icon: Sparkles },
+    { name: 'Explore', path: 'app/explore', component: ExploreScreen, icon: Search },
+    { name: 'Map', path: 'app/map', component: MapScreen, icon: MapIcon },
+    { name: 'Tickets', path: 'app/tickets', component: TicketsScreen, icon: Ticket },
+    { name: 'Profile', path: 'app/profile', component: ProfileScreen, icon: User },
+    { name: 'Business', path: 'app/business', component: BusinessScreen, icon: Store, needsVenue: true },
+];
+
+const OPTIONS = {
+    headerShown: false,
+    animation: 'fade',
+    transitionSpec: { animation: 'timing', config: { duration: motion.tabMs } },
+};
+
+export default function Tabs() {
+    const { city } = useCity();
+    const { user } = useSession();
+    // Asked here rather than at the root, so that a shared link opens at once for a newcomer.
+    if (!city) return <FirstRunScreen />;
+
+    return (
+        <Tab.Navigator
+            screenOptions={OPTIONS}
+            screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+            tabBar={(props) => <TabBar {...props} />}
+        >
+            {TABS.filter((tab) => !tab.needsVenue || user?.venues?.length > 0).map(({ name, component, icon }) => (
+                <Tab.Screen key={name} name={name} component={component} options={{ tabBarIcon: icon }} />
+            ))}
+        </Tab.Navigator>
+    );
+}

@@ -1,0 +1,15 @@
+import accounts from './accounts';
+import discovery from './discovery';
+import door from './door';
+import media from './media';
+import menus from './menus';
+import metrics from './metrics';
+import moderation from './moderation';
+import places from './places';
+import reservations from './reservations';
+import reviews from './reviews';
+import social from './social';
+import tickets from './tickets';
+
+/** Every stack screen, as `{name, component, path, options}`. */
+export const ROUTES = [accounts, discovery, door, media, menus, metrics, moderation, places, reservations, reviews, social, tickets].flat();

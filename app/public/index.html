@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <title>City Plans</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                overflow: hidden;
+                background: #201925;
+                color-scheme: dark;
+            }
+            #root {
+                display: flex;
+            }
+            /* A field shows its focus with its own border. */
+            input:not([type='checkbox']),
+            textarea {
+                outline: none;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>City Plans needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

@@ -1,0 +1,24 @@
+import { colors } from './colors';
+
+export const fonts = { bold: 'Montserrat_700Bold', semibold: 'Montserrat_600SemiBold' };
+
+export const textVariants = {
+    display: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
+    title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+    heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+    name: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+    button: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+    tab: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+    label: {
+        fontFamily: fonts.semibold,
+        fontSize: 12,
+        lineHeight: 16,
+        letterSpacing: 0.6,
+        textTransform: 'uppercase',
+        color: colors.secondary,
+    },
+    large: { fontSize: 16, lineHeight: 22 },
+    body: { fontSize: 14, lineHeight: 20 },
+    meta: { fontSize: 13, lineHeight: 18, color: colors.secondary },
+    caption: { fontSize: 12, lineHeight: 16, color: colors.secondary },
+};
