@@ -1,0 +1,4 @@
+/** Props: place, children. */
+export default function PlaceRow() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: none. */
+export default function DoorInvitations() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: openState. */
+export default function OpenLabel() {
+    return null;
+}

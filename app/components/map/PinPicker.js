@@ -1,0 +1,4 @@
+/** Props: city, value, onChange. */
+export default function PinPicker() {
+    return null;
+}

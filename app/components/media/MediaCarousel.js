@@ -1,0 +1,4 @@
+/** Props: media, category. */
+export default function MediaCarousel() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: media, index, onClose. */
+export default function MediaViewer() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: label, value, onChange, max, venueId. */
+export default function PhotoField() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: media, category, size, style. */
+export default function Picture() {
+    return null;
+}

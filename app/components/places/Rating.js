@@ -1,0 +1,4 @@
+/** Props: average, count. */
+export default function Rating() {
+    return null;
+}

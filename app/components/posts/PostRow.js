@@ -1,0 +1,4 @@
+/** Props: post. */
+export default function PostRow() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: url. */
+export default function CalendarButton() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: venue. */
+export default function ReservationInbox() {
+    return null;
+}

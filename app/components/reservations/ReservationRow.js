@@ -1,0 +1,4 @@
+/** Props: reservation. */
+export default function ReservationRow() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: place. */
+export default function WriteReviewChip() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: friends, count. */
+export default function FriendsGoing() {
+    return null;
+}

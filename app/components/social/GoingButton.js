@@ -1,0 +1,4 @@
+/** Props: place or post. */
+export default function GoingButton() {
+    return null;
+}

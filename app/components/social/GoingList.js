@@ -1,0 +1,4 @@
+/** Props: targetId. */
+export default function GoingList() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** Props: user. */
+export default function PrivacySwitch() {
+    return null;
+}

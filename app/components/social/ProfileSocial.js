@@ -1,0 +1,4 @@
+/** Props: user. */
+export default function ProfileSocial() {
+    return null;
+}

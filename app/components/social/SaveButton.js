@@ -1,0 +1,4 @@
+/** Props: targetType, targetId. */
+export default function SaveButton() {
+    return null;
+}
