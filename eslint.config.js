@@ -21,7 +21,7 @@ const importDirections = [
 ];
 
 export default [
-    { ignores: ['app/dist/**', 'app/.expo/**', '.data/**'] },
+    { ignores: ['app/dist/**', 'app/.expo/**', 'city-plans-data/**'] },
     js.configs.recommended,
     {
         languageOptions: { ecmaVersion: 'latest', sourceType: 'module' },

@@ -52,7 +52,7 @@ export const instant = () =>
 
 export const text = (min, max) =>
     string()
-        .trim()
+        .transform((value) => (typeof value === 'string' ? value.trim() : value))
         .min(min, min === 1 ? '${path} is required.' : '${path} needs at least ${min} characters.')
         .max(max, '${path} can have at most ${max} characters.');
 

@@ -1,0 +1,39 @@
+import pg from 'pg';
+
+const { INT8, NUMERIC, DATE } = pg.types.builtins;
+const MAX_PREPARED_STATEMENTS = 600;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, String);
+
+const statementNames = new Map();
+
+function statementName(text) {
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+        statementNames.set(text, `s${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+/** Prepares each statement once a connection. Parsing and planning cost more than most of our queries do. */
+class PreparingClient extends pg.Client {
+    query(text, values) {
+        return super.query(values?.length ? { name: statementName(text), text, values } : text);
+    }
+}
+
+/** The one driver set-up, for both PostgreSQL and the embedded database. */
+export function createPool(options) {
+    const pool = new pg.Pool({ Client: PreparingClient, types, idleTimeoutMillis: 0, ...options });
+    // A dropped connection fails the query that is using it; left unheard, the event would end the process too.
+    pool.on('error', () => {});
+    pool.on('connect', (client) => client.on('error', () => {}));
+    return pool;
+}
+
+// Compiling a query to machine code takes longer than any of ours runs.
+export const SESSION_SETTINGS = ['-c', 'timezone=UTC', '-c', 'jit=off', '-c', 'random_page_cost=1.1'];
+
+export const EVENT_CHANNEL = 'city_plans';

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { EVENT_CHANNEL } from './pool.js';
+
+const DEADLOCK = '40P01';
+const TRIES = 4;
+
+/**
+ * Runs `work(ctx)` in one transaction, or joins the one that `ctx` is already in. A deadlock's loser starts again,
+ * so `work` must have no effects outside the database.
+ */
+export async function inTransaction(ctx, work) {
+    if (ctx.db.isTransaction) return work(ctx);
+    for (let attempt = 1; ; attempt++) {
+        try {
+            return await ctx.db.transaction().execute((db) => work({ ...ctx, db }));
+        } catch (error) {
+            if (error.code !== DEADLOCK || attempt === TRIES) throw error;
+        }
+    }
+}
+
+/** A jsonb parameter. The driver would send a bare array as a PostgreSQL array. */
+export const json = (value) => sql`${value == null ? null : JSON.stringify(value)}::jsonb`;
+
+/** `column = any(ids)`: unlike `in`, one prepared statement serves every length, and an empty list is fine. */
+export const amongIds = (column, ids) => sql`${sql.ref(column)} = any(${ids}::uuid[])`;
+
+/** For a `.catch`: turns the breach of a named constraint or unique index into the refusal that `refuse` makes. */
+export const onViolation = (constraint, refuse) => (error) => {
+    throw error.constraint === constraint ? refuse() : error;
+};
+
+/** An expression that tells every process, when the transaction commits. Messages stop at 8,000 bytes: send ids. */
+export const broadcast = (topic, message) => sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify({ topic, message })})`;

@@ -1,0 +1,64 @@
+import { isId } from '@city-plans/rules/fields.js';
+import { beginOperation } from '../clock.js';
+import { notFound, signInRequired } from '../errors.js';
+import { bearerToken, findSession } from '../features/accounts/sessions.js';
+import { anyone, enforceAccess } from './access.js';
+import { remoteAddress } from './address.js';
+import { answerOnce, idempotencyKeyOf } from './idempotency.js';
+import { validate } from './validation.js';
+
+const isIdName = (name) => name === 'id' || name.endsWith('Id');
+
+function readInput(route, request) {
+    if (Object.entries(request.params).some(([name, value]) => isIdName(name) && !isId(value))) throw notFound('item');
+    return {
+        params: route.params ? validate(route.params, request.params) : request.params,
+        query: route.query && validate(route.query, request.query),
+        body: route.body && validate(route.body, request.body, route.maxValues),
+    };
+}
+
+/**
+ * Serves one entry of a feature's routes.js:
+ *   method, url, summary
+ *   access               a rule from access.js
+ *   params, query, body  yup schemas. Path parameters named `id` or `…Id` are checked without one.
+ *   upload               true when the body is multipart; the handler reads it from `request`
+ *   returns              the reply's shape, or a content type for a file; with neither, the reply is 204
+ *   idempotent           true to run the handler in one transaction, once per Idempotency-Key
+ *   bodyLimit, maxValues to raise the limits on a JSON body
+ *   handler(ctx, {user, params, query, body, record, venue, address, request, reply})
+ */
+export function mountRoute(app, services, route) {
+    const { method, url, access, returns, bodyLimit } = route;
+    if (!access) throw new Error(`${method} ${url} states no access rule`);
+
+    // Before the body is read, so that a stranger cannot make us parse one.
+    async function identify(request) {
+        const token = bearerToken(request);
+        request.user = token ? await findSession(beginOperation(services), token) : null;
+        if (!request.user && access !== anyone) throw signInRequired();
+    }
+
+    async function handler(request, reply) {
+        const ctx = beginOperation(services);
+        const found = await enforceAccess(ctx, access, request);
+        const input = {
+            user: request.user,
+            address: remoteAddress(request),
+            request,
+            reply,
+            ...found,
+            ...readInput(route, request),
+        };
+        const key = route.idempotent && idempotencyKeyOf(request);
+        const work = (workCtx) => route.handler(workCtx, input);
+        const answer = await (key ? answerOnce(ctx, request, key, work) : work(ctx));
+        if (!returns) return reply.code(204).send();
+        if (typeof returns === 'string' && answer !== reply) reply.type(returns);
+        return answer;
+    }
+
+    const schema = typeof returns === 'object' ? { response: { 200: returns } } : {};
+    app.route({ method, url, bodyLimit, schema, config: { route }, onRequest: identify, handler });
+}

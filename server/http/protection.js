@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@city-plans/rules/constants.js';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { Refusal } from '../errors.js';
+import { remoteAddress } from './address.js';
+
+const WEB_APP_POLICY = {
+    // The QR reader is WebAssembly; picked files and placeholders are blob: and data: addresses.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    mediaSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'data:', 'blob:'],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    fontSrc: ["'self'", 'data:'],
+    upgradeInsecureRequests: null,
+};
+
+/** Browser security headers and the overall limit on one address's requests. */
+export async function registerProtection(app, config) {
+    await app.register(helmet, {
+        contentSecurityPolicy: { directives: WEB_APP_POLICY },
+        crossOriginResourcePolicy: { policy: 'cross-origin' },
+    });
+    // Only Expo's dev server puts the web app on another origin than the API.
+    if (config.lan) await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+    await app.register(rateLimit, {
+        max: config.requestsPerMinute,
+        timeWindow: MINUTE_MS,
+        allowList: (request) => remoteAddress(request) === null,
+        errorResponseBuilder: () => new Refusal(429, 'rate_limited', 'Too many requests. Wait a minute and try again.'),
+    });
+}
