@@ -1,4 +1,4 @@
-import { shortWeekday } from './label.js';
+import { dayAndMonth, shortWeekday } from './label.js';
 import { dayPlanOn, kitchenOpeningsOn } from './schedule.js';
 import { addDays, DAY_MINUTES, mergeRanges, timeOf, WEEKDAY_NAMES, weekdayOf } from './wallClock.js';
 
@@ -59,4 +59,10 @@ export function exceptionsFrom(schedule, date) {
     }));
     const closures = (schedule?.closures ?? []).map((closure) => ({ kind: 'closure', openings: [], ...closure }));
     return [...specialDays, ...closures].filter(({ to }) => to >= date).sort((a, b) => a.from.localeCompare(b.from));
+}
+
+/** "Fri 8 Jan", "8 – 12 Jan" or "28 Jan – 3 Feb". */
+export function nameDates(from, to) {
+    if (from === to) return `${shortWeekday(from)} ${dayAndMonth(from)}`;
+    return `${from.slice(0, 7) === to.slice(0, 7) ? Number(from.slice(8)) : dayAndMonth(from)} – ${dayAndMonth(to)}`;
 }

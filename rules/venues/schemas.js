@@ -1,24 +1,54 @@
 import { array, boolean, object, string } from 'yup';
 import { cityId } from '../cities/index.js';
 import { CATEGORIES, DIETS } from '../constants.js';
-import { latitude, longitude, optionalText, text, wholeNumber } from '../fields.js';
+import { instant, latitude, longitude, optionalText, text, wholeNumber } from '../fields.js';
 import { weeklyHours } from '../hours/schemas.js';
+
+export const MAX_CUISINES = 8;
+
+const PHONE = /^\+?(?:[ ().\-/]*\d){3,20}[ )]*$/;
+const WEB_ADDRESS = /^https?:\/\/[^\s/?#@.]+(\.[^\s/?#@.]+)+([/?#]\S*)?$/i;
+const HAS_SCHEME = /^[a-z][a-z\d+-]*:/i;
+
+const withScheme = (address) =>
+    typeof address !== 'string' || !address || HAS_SCHEME.test(address) ? address : `https://${address}`;
+
+const withoutRepeats = (list) => (Array.isArray(list) ? [...new Set(list)] : list);
 
 export const pin = object({ lat: latitude().required(), lng: longitude().required() });
 
-export const newVenue = pin.shape({
-    name: text(2, 80).required().label('Name'),
-    category: string().oneOf(CATEGORIES).required().label('Category'),
+const details = object({
+    name: text(2, 80).label('Name'),
+    category: string().oneOf(CATEGORIES, 'Choose a category.').label('Category'),
     description: optionalText(500).label('Description'),
-    city: cityId().required(),
     area: optionalText(80).label('Area'),
-    address: text(1, 200).required().label('Address'),
-    phone: optionalText(30).label('Phone'),
-    website: optionalText(300).label('Website'),
-    cuisines: array(text(1, 40).required()).max(8),
-    diets: array(string().oneOf(DIETS).required()).max(DIETS.length),
-    priceLevel: wholeNumber(1, 4).nullable(),
-    wheelchair: string().oneOf(['yes', 'limited', 'no']).nullable(),
-    outdoorSeating: boolean().nullable(),
-    hours: weeklyHours(),
+    address: text(1, 200).label('Address'),
+    phone: optionalText(30).matches(PHONE, 'Enter a phone number such as +34 910 000 000.').label('Phone'),
+    website: optionalText(300)
+        .transform(withScheme)
+        .matches(WEB_ADDRESS, 'Enter a web address such as example.com.')
+        .label('Website'),
+    cuisines: array(text(1, 40).lowercase().required()).transform(withoutRepeats).max(MAX_CUISINES).label('Cuisines'),
+    diets: array(string().oneOf(DIETS).required()).transform(withoutRepeats).max(DIETS.length).label('Diets'),
+    priceLevel: wholeNumber(1, 4).nullable().label('Price level'),
+    wheelchair: string().oneOf(['yes', 'limited', 'no']).nullable().label('Wheelchair access'),
+    outdoorSeating: boolean().nullable().label('Outdoor seating'),
 });
+
+const required = (...names) => Object.fromEntries(names.map((name) => [name, details.fields[name].required()]));
+
+/** What onboarding asks first. The position follows, on the map. */
+export const venueBasics = details.shape({
+    ...required('name', 'category', 'address'),
+    city: cityId().required().label('City'),
+});
+
+export const newVenue = venueBasics.concat(pin).shape({ hours: weeklyHours() });
+
+export const venueChanges = details.shape({ status: string().oneOf(['live', 'hidden']).label('Status') });
+
+export const placeQuery = object({ at: instant(), lat: latitude(), lng: longitude() });
+
+export const claimableQuery = object({ city: cityId().required(), name: text(2, 80).required() });
+
+export const newClaim = object({ evidence: text(10, 500).required().label('How we can check') });

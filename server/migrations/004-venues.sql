@@ -24,6 +24,8 @@ create table venues (
     -- The columns that an owner has changed, which a later import leaves alone.
     edited_fields text[] not null default '{}',
     verified_at timestamptz,
+    -- Hidden by an operator, which the owner cannot undo.
+    suspended_at timestamptz check (suspended_at is null or status = 'hidden'),
     created_at timestamptz not null,
 
     -- Derived from the columns above, for the search indexes.
@@ -38,3 +40,16 @@ create table venues (
 );
 create index on venues (owner_id) where owner_id is not null;
 create index venues_live_by_city on venues (city) where status = 'live';
+
+-- A member's request to take over a place that has no owner. An operator decides it.
+create table claims (
+    id uuid primary key default gen_random_uuid(),
+    venue_id uuid not null references venues on delete cascade,
+    user_id uuid not null references users on delete cascade,
+    evidence text not null,
+    status text not null check (status in ('pending', 'approved', 'declined')),
+    created_at timestamptz not null
+);
+create unique index claims_one_pending on claims (venue_id, user_id) where status = 'pending';
+create index on claims (user_id);
+create index claims_queue on claims (created_at, id) where status = 'pending';

@@ -33,5 +33,5 @@ export const toVenueCard = (venue, now, origin) => ({
     ratingAvg: venue.ratingCount > 0 ? venue.ratingSum / venue.ratingCount : null,
     distanceKm: origin ? distanceKm(origin, venue) : null,
     openState: openStateOf(venue.schedule, venue.zone, now),
-    reservable: venue.takesReservations && venue.schedule !== null,
+    reservable: venue.takesReservations && Boolean(venue.schedule?.week),
 });

@@ -1,10 +1,9 @@
-import { newVenue, pin } from '@city-plans/rules/venues/schemas.js';
-import { anyone, member, ownerOf } from '../../http/access.js';
-import { extend, string } from '../../http/shapes.js';
-import { toVenueCard, venueCard } from './card.js';
-import { confirmPin, createVenue, requireVenue } from './service.js';
+import { newVenue, pin, venueChanges } from '@city-plans/rules/venues/schemas.js';
+import { member, ownerOf } from '../../http/access.js';
+import { toVenueDetails, venueDetails } from './details.js';
+import { changeDetails, confirmPin, createVenue, discardVenue } from './service.js';
 
-const venueDetails = extend(venueCard, { status: string, phone: string, zone: string, currency: string });
+const owner = ownerOf('venues', 'params.id');
 
 export default [
     {
@@ -13,24 +12,33 @@ export default [
         summary: 'Create a venue, pending until its pin is confirmed',
         access: member,
         body: newVenue,
+        idempotent: true,
         returns: venueDetails,
-        handler: async (ctx, { user, body }) => toVenueCard(await createVenue(ctx, user, body), ctx.now),
+        handler: async (ctx, { user, body }) => toVenueDetails(await createVenue(ctx, user, body), ctx.now),
     },
     {
         method: 'POST',
         url: '/venues/:id/confirm-pin',
-        summary: "Confirm a venue's position, which makes it live",
-        access: ownerOf('venues', 'params.id'),
+        summary: "Confirm or move a venue's position. The first time makes it live",
+        access: owner,
         body: pin,
         returns: venueDetails,
-        handler: async (ctx, { venue, body }) => toVenueCard(await confirmPin(ctx, venue, body), ctx.now),
+        handler: async (ctx, { venue, body }) => toVenueDetails(await confirmPin(ctx, venue.id, body), ctx.now),
     },
     {
-        method: 'GET',
+        method: 'PATCH',
         url: '/venues/:id',
-        summary: 'A place',
-        access: anyone,
+        summary: "Change a venue's details, or hide or show it",
+        access: owner,
+        body: venueChanges,
         returns: venueDetails,
-        handler: async (ctx, { user, params }) => toVenueCard(await requireVenue(ctx, params.id, user), ctx.now),
+        handler: async (ctx, { venue, body }) => toVenueDetails(await changeDetails(ctx, venue.id, body), ctx.now),
+    },
+    {
+        method: 'DELETE',
+        url: '/venues/:id',
+        summary: 'Discard a venue that is still pending',
+        access: owner,
+        handler: (ctx, { venue }) => discardVenue(ctx, venue.id),
     },
 ];

@@ -1,0 +1,63 @@
+import Share from 'lucide-react-native/icons/share';
+import { useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShare } from '../../hooks/useShare';
+import { colors, layout, sizes, space } from '../../styles';
+import BackButton from '../BackButton';
+import IconButton from '../IconButton';
+import SaveButton from '../social/SaveButton';
+import Text from '../Text';
+
+const FADE_RANGE = [sizes.hero - 100, sizes.hero - 40];
+
+/** `fade` goes from 0 to 1 as the photos leave the ScrollView that is given `scrollProps`. */
+export function useScrollFade() {
+    return useMemo(() => {
+        const y = new Animated.Value(0);
+        const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y } } }], { useNativeDriver: false });
+        return {
+            fade: y.interpolate({ inputRange: FADE_RANGE, outputRange: [0, 1], extrapolate: 'clamp' }),
+            scrollProps: { onScroll, scrollEventThrottle: 16 },
+        };
+    }, []);
+}
+
+/** Floats over the photos, then turns into a header with the place's name. */
+export default function PlaceTopBar({ place, fade }) {
+    const { top } = useSafeAreaInsets();
+    const share = useShare();
+    return (
+        <View style={[layout.row, styles.bar, { paddingTop: top + space.sm }]}>
+            <Animated.View style={[StyleSheet.absoluteFill, layout.divider, styles.ground, { opacity: fade }]} />
+            <BackButton variant="overlay" />
+            <Animated.View aria-hidden style={[styles.name, { opacity: fade }]}>
+                <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                    {place.name}
+                </Text>
+            </Animated.View>
+            <IconButton
+                icon={Share}
+                label="Share"
+                variant="overlay"
+                onPress={() => share(place.name, `/app/place/${place.id}`)}
+            />
+            <SaveButton targetType="venue" targetId={place.id} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        position: 'absolute',
+        top: 0,
+        left: 0,
+        right: 0,
+        zIndex: 1,
+        paddingHorizontal: space.lg,
+        paddingBottom: space.sm,
+        pointerEvents: 'box-none',
+    },
+    ground: { backgroundColor: colors.ground, pointerEvents: 'none' },
+    name: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import ActionBar from '../components/ActionBar';
+import HoursPanel from '../components/hours/HoursPanel';
+import MediaCarousel from '../components/media/MediaCarousel';
+import MenuPreview from '../components/menus/MenuPreview';
+import AboutPanel from '../components/places/AboutPanel';
+import PlaceFooter from '../components/places/PlaceFooter';
+import PlaceHeading from '../components/places/PlaceHeading';
+import PlaceTopBar, { useScrollFade } from '../components/places/PlaceTopBar';
+import PlaceVoices from '../components/places/PlaceVoices';
+import PlacePosts from '../components/posts/PlacePosts';
+import QueryState from '../components/QueryState';
+import ReserveButton from '../components/reservations/ReserveButton';
+import Screen from '../components/Screen';
+import GoingButton from '../components/social/GoingButton';
+import GoingList from '../components/social/GoingList';
+import { useRecordView } from '../hooks/useInteractions';
+import { usePlaceAtOnce } from '../hooks/usePlace';
+import { layout, space } from '../styles';
+
+export default function PlaceScreen({ route }) {
+    const { id } = route.params;
+    const { query, place } = usePlaceAtOnce(id);
+    const { fade, scrollProps } = useScrollFade();
+    useRecordView(id);
+
+    if (!place) {
+        return (
+            <Screen title="Place">
+                <QueryState query={{ ...query, data: undefined }} />
+            </Screen>
+        );
+    }
+
+    const actions = (
+        <ActionBar row>
+            <View style={styles.going}>
+                <GoingButton place={place} />
+            </View>
+            {place.reservable && (
+                <View style={styles.reserve}>
+                    <ReserveButton place={place} />
+                </View>
+            )}
+        </ActionBar>
+    );
+
+    return (
+        <View style={layout.fill}>
+            <PlaceTopBar place={place} fade={fade} />
+            <Screen padded={false} footer={actions} {...scrollProps}>
+                <MediaCarousel media={place.media ?? [place.cover].filter(Boolean)} category={place.category} />
+                <View style={styles.body}>
+                    <PlaceHeading place={place} />
+                    <HoursPanel place={place} />
+                    <QueryState query={query} compact>
+                        {() => (
+                            <>
+                                <MenuPreview place={place} />
+                                <PlacePosts place={place} />
+                                <GoingList targetId={id} />
+                                <AboutPanel place={place} />
+                                <PlaceVoices place={place} />
+                                <PlaceFooter place={place} />
+                            </>
+                        )}
+                    </QueryState>
+                </View>
+            </Screen>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { padding: space.lg, gap: space.lg },
+    going: { flex: 2 },
+    reserve: { flex: 3 },
+});

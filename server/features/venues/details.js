@@ -1,0 +1,31 @@
+import { hoursFromWeek } from '@city-plans/rules/hours/schedule.js';
+import { anyObject, array, boolean, extend, instant, string } from '../../http/shapes.js';
+import { toLocal } from '../../time/zone.js';
+import { toVenueCard, venueCard } from './card.js';
+
+export const venueDetails = extend(venueCard, {
+    ownerId: string,
+    status: string,
+    description: string,
+    phone: string,
+    website: string,
+    diets: array(string),
+    wheelchair: string,
+    outdoorSeating: boolean,
+    zone: string,
+    currency: string,
+    today: string,
+    hours: anyObject,
+    schedule: anyObject,
+    osmId: string,
+    verifiedAt: instant,
+    isSuspended: boolean,
+});
+
+/** A venue's own fields, for its page and its editors. */
+export const toVenueDetails = (venue, now, origin) => ({
+    ...toVenueCard(venue, now, origin),
+    today: toLocal(now, venue.zone).slice(0, 10),
+    hours: hoursFromWeek(venue.schedule?.week),
+    isSuspended: venue.suspendedAt !== null,
+});
