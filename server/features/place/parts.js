@@ -1,2 +1,13 @@
+import { array, media, string } from '../../http/shapes.js';
+import { galleryOf } from '../media/service.js';
+
+const gallery = {
+    shape: { media: array(media), mediaIds: array(string) },
+    async read(ctx, venue) {
+        const items = await galleryOf(ctx, venue.id);
+        return { media: items, mediaIds: items.map((item) => item.id) };
+    },
+};
+
 /** What other features add to a place's page. Each is `{shape, read(ctx, venue, viewer)}` over the same fields. */
-export const PARTS = [];
+export const PARTS = [gallery];
