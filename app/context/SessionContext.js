@@ -8,6 +8,12 @@ import { getToken, loadToken, setToken, subscribeToToken } from '../services/tok
 
 const SessionContext = createContext(null);
 
+export const ME_QUERY = {
+    queryKey: ['me'],
+    queryFn: ({ signal }) => http.get('/me', {}, { signal }),
+    meta: { persist: true },
+};
+
 /** Runs `action` now for a member. A guest gets sign-up first, and the action is dropped if they close it. */
 async function gate(action) {
     if (getToken()) return action();
@@ -43,12 +49,7 @@ export function SessionProvider({ children }) {
     const [isLoaded, setLoaded] = useState(false);
     const isRestoring = useIsRestoring();
     const token = useSyncExternalStore(subscribeToToken, getToken);
-    const { data: me } = useQuery({
-        queryKey: ['me'],
-        queryFn: ({ signal }) => http.get('/me', {}, { signal }),
-        enabled: token !== null,
-        meta: { persist: true },
-    });
+    const { data: me } = useQuery({ ...ME_QUERY, enabled: token !== null });
 
     useEffect(() => {
         loadToken().then(() => setLoaded(true));

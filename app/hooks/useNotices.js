@@ -2,9 +2,11 @@ import { useEffect } from 'react';
 import { useBanner } from '../context/BannerContext';
 import { useSession } from '../context/SessionContext';
 import { http } from '../services/http';
+import { logger } from '../services/logger';
 import { openScreen } from '../services/navigation';
+import { invalidate } from '../services/queryClient';
 import { accountKey } from '../services/storage';
-import { usePagedQuery, useWrite } from './useApi';
+import { usePagedQuery } from './useApi';
 import { usePreference } from './usePreference';
 
 export function useNotices() {
@@ -13,8 +15,9 @@ export function useNotices() {
     return { ...notices, unread: notices.items.filter((notice) => !notice.readAt) };
 }
 
-export const useMarkNoticesRead = () =>
-    useWrite(() => http.post('/notices/read'), { invalidates: [['notices']], quiet: true });
+export function markNoticesRead() {
+    http.post('/notices/read', undefined, { background: true }).then(() => invalidate([['notices']]), logger.warn);
+}
 
 export const openNotice = ({ data }) => openScreen(data?.screen ?? 'Notices', data?.params);
 

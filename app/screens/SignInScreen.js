@@ -1,12 +1,15 @@
-import { useEffect } from 'react';
-import { object } from 'yup';
-import Form from '../components/Form';
-import FormField from '../components/FormField';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useEffect, useState } from 'react';
+import CodeFlow from '../components/accounts/CodeFlow';
+import DemoAccounts from '../components/accounts/DemoAccounts';
+import EmailForm from '../components/accounts/EmailForm';
+import Button from '../components/Button';
 import Screen from '../components/Screen';
 import Segments from '../components/Segments';
-import SubmitButton from '../components/SubmitButton';
+import Text from '../components/Text';
 import { useSession } from '../context/SessionContext';
-import { http } from '../services/http';
+import { useConfig } from '../hooks/useConfig';
 import { settleSignInPrompt } from '../services/signInPrompt';
 
 const MODES = [
@@ -15,24 +18,49 @@ const MODES = [
 ];
 
 export default function SignInScreen({ navigation, route }) {
-    const { beginSession } = useSession();
-    const isNew = route.params?.mode !== 'signIn';
-    useEffect(() => settleSignInPrompt, []);
+    const { isSignedIn } = useSession();
+    const { phoneSignIn: canSendCodes } = useConfig();
+    const [mode, setMode] = useState(route.params?.mode === 'signIn' ? 'signIn' : 'signUp');
+    const [byPhone, setByPhone] = useState(false);
+    const [forgottenEmail, setForgottenEmail] = useState(null);
+    const isNew = mode === 'signUp';
 
-    async function handleSubmit(values) {
-        await beginSession(await http.post(isNew ? '/auth/signup' : '/auth/signin', values));
-        navigation.goBack();
+    // The waiting action resumes only once this screen has gone, so that it is free to navigate.
+    useEffect(() => settleSignInPrompt, []);
+    useEffect(() => {
+        if (isSignedIn) navigation.goBack();
+    }, [isSignedIn, navigation]);
+
+    if (forgottenEmail !== null) {
+        return (
+            <Screen title="Reset your password">
+                <CodeFlow kind="reset" known={{ email: forgottenEmail }} />
+                <Button variant="link" title="I remember it" onPress={() => setForgottenEmail(null)} />
+            </Screen>
+        );
     }
 
     return (
-        <Screen title={isNew ? 'Create your account' : 'Welcome back'}>
-            <Segments options={MODES} value={isNew ? 'signUp' : 'signIn'} onChange={(mode) => navigation.setParams({ mode })} />
-            <Form initialValues={{ displayName: '', email: '', password: '' }} schema={object()} guard={false} onSubmit={handleSubmit}>
-                {isNew && <FormField name="displayName" label="Name" />}
-                <FormField name="email" label="Email" inputMode="email" autoCapitalize="none" />
-                <FormField name="password" label="Password" secret last />
-                <SubmitButton title={isNew ? 'Create account' : 'Sign in'} />
-            </Form>
+        <Screen title={isNew ? 'Create your account' : 'Welcome back'} subtitle="To save, reserve and buy">
+            <Segments options={MODES} value={mode} onChange={setMode} />
+            {byPhone ? (
+                <CodeFlow key={mode} kind={isNew ? 'phoneSignUp' : 'phoneSignIn'} />
+            ) : (
+                <EmailForm isNew={isNew} onForgot={canSendCodes && setForgottenEmail} />
+            )}
+            {canSendCodes ? (
+                <Button
+                    variant="secondary"
+                    icon={byPhone ? Mail : Smartphone}
+                    title={byPhone ? 'Use email instead' : 'Use phone instead'}
+                    onPress={() => setByPhone(!byPhone)}
+                />
+            ) : (
+                <Text variant="meta" center>
+                    Phone sign-in and password reset are off on this server.
+                </Text>
+            )}
+            <DemoAccounts />
         </Screen>
     );
 }

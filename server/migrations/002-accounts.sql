@@ -10,6 +10,7 @@ create table users (
     city text,
     is_private boolean not null default false,
     is_operator boolean not null default false,
+    suspended_at timestamptz,
     created_at timestamptz not null
 );
 
@@ -21,3 +22,11 @@ create table sessions (
 );
 create index on sessions (user_id);
 create index on sessions (expires_at);
+
+-- The one code that a phone number or e-mail address may enter at present.
+create table codes (
+    destination text primary key,
+    code_hash bytea not null,
+    tries int not null,
+    expires_at timestamptz not null
+);

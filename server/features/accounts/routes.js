@@ -1,8 +1,9 @@
-import { emailSignIn, emailSignUp } from '@city-plans/rules/accounts/schemas.js';
+import * as schemas from '@city-plans/rules/accounts/schemas.js';
 import { anyone, member } from '../../http/access.js';
 import { array, boolean, extend, instant, object, person, string } from '../../http/shapes.js';
-import { readMe, signInByEmail, signUpByEmail } from './service.js';
+import { readMe, updateProfile } from './profile.js';
 import { endSession } from './sessions.js';
+import { resetPassword, sendResetCode, sendSignInCode, signInByCode, signInByEmail, signUpByEmail } from './signIn.js';
 
 const me = extend(person, {
     email: string,
@@ -17,25 +18,54 @@ const me = extend(person, {
 });
 
 const session = object({ token: string, user: me });
+const codeSent = object({ codeSent: boolean });
+const sessionOrCodeSent = extend(session, codeSent.properties);
 
 export default [
     {
         method: 'POST',
         url: '/auth/signup',
-        summary: 'Create an account',
+        summary: 'Create an account with an e-mail and password, or send a code to a phone',
         access: anyone,
-        body: emailSignUp,
-        returns: session,
-        handler: (ctx, { body, address }) => signUpByEmail(ctx, body, address),
+        body: schemas.signUp,
+        returns: sessionOrCodeSent,
+        handler: (ctx, { body, address }) => (body.phone ? sendSignInCode : signUpByEmail)(ctx, body, address),
     },
     {
         method: 'POST',
         url: '/auth/signin',
-        summary: 'Sign in',
+        summary: 'Sign in with an e-mail and password, or send a code to a phone',
         access: anyone,
-        body: emailSignIn,
+        body: schemas.signIn,
+        returns: sessionOrCodeSent,
+        handler: (ctx, { body, address }) => (body.phone ? sendSignInCode : signInByEmail)(ctx, body, address),
+    },
+    {
+        method: 'POST',
+        url: '/auth/verify-code',
+        summary: 'Sign in with the code sent to a phone; a new number gets an account',
+        access: anyone,
+        body: schemas.codeEntry,
         returns: session,
-        handler: (ctx, { body, address }) => signInByEmail(ctx, body, address),
+        handler: (ctx, { body }) => signInByCode(ctx, body),
+    },
+    {
+        method: 'POST',
+        url: '/auth/forgot-password',
+        summary: 'Send a code to an e-mail address, if it has an account',
+        access: anyone,
+        body: schemas.resetRequest,
+        returns: codeSent,
+        handler: (ctx, { body, address }) => sendResetCode(ctx, body, address),
+    },
+    {
+        method: 'POST',
+        url: '/auth/reset-password',
+        summary: 'Set a new password with that code, and end all other sessions',
+        access: anyone,
+        body: schemas.passwordReset,
+        returns: session,
+        handler: (ctx, { body }) => resetPassword(ctx, body),
     },
     {
         method: 'POST',
@@ -51,5 +81,14 @@ export default [
         access: member,
         returns: me,
         handler: (ctx, { user }) => readMe(ctx, user.id),
+    },
+    {
+        method: 'PATCH',
+        url: '/me',
+        summary: 'Change your profile. Going public approves every pending follow request',
+        access: member,
+        body: schemas.profileChanges,
+        returns: me,
+        handler: (ctx, { user, body }) => updateProfile(ctx, user, body),
     },
 ];

@@ -12,9 +12,9 @@ const FIND_SESSION = `
     select users.id, display_name, handle, avatar_url, city, is_private, is_operator,
         sessions.id as session_id, expires_at < $3 as renew
     from sessions join users on users.id = user_id
-    where token_hash = $1 and expires_at > $2`;
+    where token_hash = $1 and expires_at > $2 and suspended_at is null`;
 
-const hashOf = (token) => createHash('sha256').update(token).digest();
+export const hashOf = (token) => createHash('sha256').update(token).digest();
 
 export const bearerToken = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
@@ -42,4 +42,9 @@ export async function findSession({ db, now }, token) {
 export async function endSession(ctx, user) {
     await ctx.db.deleteFrom('sessions').where('id', '=', user.sessionId).execute();
     await closeSockets(ctx, user.id, user.sessionId);
+}
+
+export async function endAllSessions(ctx, userId) {
+    await ctx.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await closeSockets(ctx, userId);
 }

@@ -32,7 +32,7 @@ export async function describeServer(ctx) {
 }
 
 export async function removeExpired({ db, now }) {
-    for (const table of ['sessions', 'allowances', 'idempotencyKeys']) {
+    for (const table of ['sessions', 'codes', 'allowances', 'idempotencyKeys']) {
         await db.deleteFrom(table).where('expiresAt', '<', now).execute();
     }
 }

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { inTransaction, onViolation } from '../../db/sql.js';
+import { conflict } from '../../errors.js';
+
+export async function readMe({ db }, userId) {
+    const me = await db
+        .selectFrom('users')
+        .selectAll()
+        .select([
+            jsonArrayFrom(sql`(
+                select id, name, 'owner' as role from venues where owner_id = users.id
+                union all
+                select venues.id, name, role from staff join venues on venues.id = venue_id
+                where user_id = users.id and staff.status = 'active'
+                order by role, name)`).as('venues'),
+        ])
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow();
+    return { ...me, role: me.venues.some((venue) => venue.role === 'owner') ? 'business' : 'member' };
+}
+
+function handleTaken() {
+    const text = 'Someone has that handle already.';
+    return conflict('handle_taken', text, { fields: { handle: text } });
+}
+
+export const updateProfile = (outerCtx, user, { avatarId, ...changes }) =>
+    inTransaction(outerCtx, async (ctx) => {
+        if (Object.keys(changes).length > 0) {
+            await ctx.db.updateTable('users').set(changes).where('id', '=', user.id).execute();
+        }
+        return readMe(ctx, user.id);
+    }).catch(onViolation('users_handle_unique', handleTaken));
