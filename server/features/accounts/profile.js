@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { inTransaction, onViolation } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
+import { attachUploads } from '../media/service.js';
 
 export async function readMe({ db }, userId) {
     const me = await db
@@ -25,8 +26,14 @@ function handleTaken() {
     return conflict('handle_taken', text, { fields: { handle: text } });
 }
 
-export const updateProfile = (outerCtx, user, { avatarId, ...changes }) =>
+async function replaceAvatar(ctx, user, avatarId) {
+    const [photo] = await attachUploads(ctx, user, 'avatar', user.id, avatarId ? [avatarId] : []);
+    return { avatarUrl: photo?.thumbUrl ?? null };
+}
+
+export const updateProfile = (outerCtx, user, { avatarId, ...fields }) =>
     inTransaction(outerCtx, async (ctx) => {
+        const changes = { ...fields, ...(avatarId !== undefined && (await replaceAvatar(ctx, user, avatarId))) };
         if (Object.keys(changes).length > 0) {
             await ctx.db.updateTable('users').set(changes).where('id', '=', user.id).execute();
         }
