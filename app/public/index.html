@@ -23,6 +23,10 @@
             textarea {
                 outline: none;
             }
+            /* A sheet waits below its frame. Focusing a field while it rises would scroll a frame that only hid it. */
+            [aria-modal] > div {
+                overflow: clip !important;
+            }
         </style>
     </head>
     <body>
