@@ -1,1 +1,3 @@
-export default [];
+import VenueMediaScreen from '../../screens/VenueMediaScreen';
+
+export default [{ name: 'VenueMedia', component: VenueMediaScreen, path: 'app/business/:venueId/media' }];

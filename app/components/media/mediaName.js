@@ -1,0 +1,1 @@
+export const mediaName = ({ type }, index) => `${type === 'video' ? 'video' : 'photo'} ${index + 1}`;
