@@ -10,7 +10,11 @@ types.setTypeParser(DATE, String);
 
 const statementNames = new Map();
 
+/** Starts a statement whose best plan depends on its values, such as a search for a rare word or a common one. */
+export const PLAN_EACH_TIME = '/* plan each time */';
+
 function statementName(text) {
+    if (text.startsWith(PLAN_EACH_TIME)) return undefined;
     if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
         statementNames.set(text, `s${statementNames.size}`);
     }

@@ -19,6 +19,9 @@ export async function inTransaction(ctx, work) {
     }
 }
 
+/** A field's column, for SQL that Kysely does not translate. */
+export const columnName = (field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+
 /** A jsonb parameter. The driver would send a bare array as a PostgreSQL array. */
 export const json = (value) => sql`${value == null ? null : JSON.stringify(value)}::jsonb`;
 

@@ -9,13 +9,14 @@ import { nearestArea } from '../cities/service.js';
 
 const MAX_VENUES_AN_OWNER = 200;
 
-/** Adds the columns that follow from a name or a schedule. Every write of either goes through this. */
+/** Adds the columns that follow from a name, cuisines or a schedule. Every write of those goes through this. */
 export function withDerivedColumns(columns) {
-    const { name, schedule } = columns;
+    const { name, cuisines, schedule } = columns;
     const ranges = schedule ? possibleWeekMinutes(schedule).map(([start, end]) => `[${start},${end})`) : [];
     return {
         ...columns,
         ...(name !== undefined && { searchName: foldText(name) }),
+        ...(cuisines !== undefined && { searchCuisines: foldText(cuisines.join(' ')) }),
         ...(schedule !== undefined && { openMinutes: `{${ranges}}` }),
     };
 }
@@ -66,7 +67,12 @@ export async function createVenue({ db, now }, owner, { hours, ...details }) {
 export const editVenue = (outerCtx, id, edit) =>
     inTransaction(outerCtx, async (ctx) => {
         const { db } = ctx;
-        const venue = await db.selectFrom('venues').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+        const venue = await db
+            .selectFrom('venues')
+            .selectAll()
+            .where('id', '=', id)
+            .forNoKeyUpdate()
+            .executeTakeFirst();
         if (!venue) throw notFound('place');
 
         const changes = Object.entries(await edit(ctx, venue)).filter(

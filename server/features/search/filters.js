@@ -1,0 +1,42 @@
+import { isOpenAt } from '@city-plans/rules/hours/schedule.js';
+import { DAY_MINUTES, minuteOf, weekdayOf } from '@city-plans/rules/hours/wallClock.js';
+import { parseBbox } from '@city-plans/rules/search/schemas.js';
+import { sql } from 'kysely';
+import { invalid } from '../../errors.js';
+import { toLocal } from '../../time/zone.js';
+import { locate, withinBox, withinKm } from './nearness.js';
+
+export const allOf = (conditions) => sql.join(conditions.filter(Boolean), sql` and `);
+
+export const weekMinuteOf = (local) => weekdayOf(local.slice(0, 10)) * DAY_MINUTES + minuteOf(local.slice(11));
+
+const couldBeOpenAt = (local) => sql`venues.open_minutes @> ${weekMinuteOf(local)}::int`;
+
+/**
+ * The SQL condition on `venues` for a query's filters (`venueFilterFields`), apart from `q`.
+ * For `openNow` and `openAt` it only rules out the usual closed hours; `isOpenAsAsked` has the last word.
+ */
+export function venueFilters(query, now) {
+    const { city, origin } = locate(query);
+    if (query.maxKm && !origin) throw invalid('maxKm', 'To filter by distance, give a city, or lat and lng.');
+    return allOf([
+        sql`venues.status = 'live'`,
+        city && sql`venues.city = ${city.id}`,
+        query.category && sql`venues.category = ${query.category}`,
+        query.area && sql`venues.area = ${query.area}`,
+        query.bbox && withinBox(parseBbox(query.bbox)),
+        query.maxKm && withinKm(origin, query.maxKm),
+        query.openNow && (city ? couldBeOpenAt(toLocal(now, city.zone)) : sql`not isempty(venues.open_minutes)`),
+        query.openAt && couldBeOpenAt(query.openAt),
+        query.price && sql`venues.price_level = any(${query.price.split(',')}::smallint[])`,
+        query.minRating &&
+            sql`venues.rating_count > 0 and venues.rating_sum::float8 / nullif(venues.rating_count, 0) >= ${query.minRating}`,
+        query.diet && sql`(venues.diets || venues.menu_diets) @> ${[query.diet]}::text[]`,
+        query.wheelchair && sql`venues.wheelchair = 'yes'`,
+        query.outdoorSeating && sql`venues.outdoor_seating`,
+    ]);
+}
+
+/** Whether a row with `schedule` and `zone` passes `openNow` and `openAt`, special days and closures included. */
+export const isOpenAsAsked = ({ schedule, zone }, { openNow, openAt }, now) =>
+    (!openNow || isOpenAt(schedule, toLocal(now, zone))) && (!openAt || isOpenAt(schedule, openAt));

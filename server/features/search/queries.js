@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { PLAN_EACH_TIME } from '../../db/pool.js';
+import { columnName } from '../../db/sql.js';
+import { VENUE_CARD_COLUMNS } from '../venues/card.js';
+import { allOf } from './filters.js';
+
+const CARD = sql.raw(VENUE_CARD_COLUMNS.map(columnName).join(', '));
+
+function whyMatched(matchers) {
+    const reasons = matchers.map(
+        ({ kind, text }) => sql`json_build_object('kind', ${sql.lit(kind)}, 'text', ${text ?? sql`null`})`,
+    );
+    if (reasons.length <= 1) return reasons[0] ?? sql`null`;
+    const cases = matchers.map(({ where }, index) => sql`when ${where} then ${reasons[index]}`);
+    return sql`case ${sql.join(cases, sql` `)} end`;
+}
+
+/**
+ * The next `size` venues of a stage, from the position `after`. PostgreSQL 15 cannot break ties within a walk of a
+ * distance index, so the walk takes all ties along and the outer query settles them.
+ */
+export async function selectStage(db, { where, matchers, keys, lead }, { filters, after, size, isPlain }) {
+    const isAfter =
+        after && sql`(${sql.join(keys)}, venues.id) > (${after[0]}::float8, ${after[1]}::float8, ${after[2]}::uuid)`;
+    const { rows } = await sql`${sql.raw(isPlain ? '' : PLAN_EACH_TIME)}
+        select ${CARD}, ${whyMatched(matchers)} as match, first_key, second_key
+        from (
+            select venues.*, ${keys[0]} as first_key, ${keys[1]} as second_key
+            from venues
+            where ${allOf([filters, where, isAfter])}
+            order by ${lead}
+            fetch first ${sql.lit(size)} rows with ties
+        ) venues
+        order by first_key, second_key, id
+        limit ${sql.lit(size)}`.execute(db);
+    return rows;
+}
+
+/** The areas that a city's live venues name. It hops through the index, one look-up for each area. */
+export async function selectAreasInUse(db, cityId) {
+    const first = (condition) => sql`(
+        select min(area) from venues where status = 'live' and city = ${cityId} and ${condition})`;
+    const { rows } = await sql`
+        with recursive areas (name) as (
+            select ${first(sql`true`)}
+            union all
+            select ${first(sql`area > areas.name`)} from areas where name is not null
+        )
+        select name from areas where name is not null limit 500`.execute(db);
+    return rows.map(({ name }) => name);
+}
