@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCity } from '../../context/CityContext';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import { useSearch } from '../../hooks/useSearch';
@@ -25,6 +26,7 @@ const DEBOUNCE_MS = 300;
 
 /** Explore's search box, chips and results, for one city. */
 export default function Explorer() {
+    const { city } = useCity();
     const [text, setText] = useState('');
     const [filters, setFilters] = useState({});
     const [isRefining, setRefining] = useState(false);
@@ -67,7 +69,7 @@ export default function Explorer() {
                         <IconButton
                             icon={SlidersHorizontal}
                             label="Sort and filter"
-                            color={refinementsOf(filters).length > 0 ? 'accent' : 'text'}
+                            color={refinementsOf(filters, city).length > 0 ? 'accent' : 'text'}
                             onPress={() => setRefining(true)}
                         />
                     )}

@@ -14,7 +14,13 @@ export default function FeedCard({ card, tag, status, onPress, children }) {
     return (
         <Card flush>
             <Tappable onPress={onPress}>
-                <Picture media={card.cover} category={card.category} size="full" style={styles.picture} />
+                <Picture
+                    media={card.cover}
+                    category={card.category}
+                    seed={card.venueId ?? card.id}
+                    size="full"
+                    style={styles.picture}
+                />
                 <View style={[layout.tight, styles.body]}>
                     {children}
                     <View style={[layout.wrap, styles.foot]}>

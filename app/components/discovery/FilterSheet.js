@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useCity } from '../../context/CityContext';
 import { layout } from '../../styles';
 import Button from '../Button';
 import ChoiceField from '../ChoiceField';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
-import { CHOICES, NO_REFINEMENTS, PRICES, SWITCHES } from './filters';
+import { CHOICES, NO_REFINEMENTS, priceOptions, SWITCHES } from './filters';
 import MomentField, { nextDinner } from './MomentField';
 
 const ANY = '';
@@ -23,6 +24,7 @@ export default function FilterSheet({ filters, onChange, onClose }) {
 }
 
 function Refinements({ filters, onApply }) {
+    const { city } = useCity();
     const [draft, setDraft] = useState(filters);
     const set = (name) => (value) => setDraft((current) => ({ ...current, [name]: value || undefined }));
 
@@ -41,7 +43,7 @@ function Refinements({ filters, onApply }) {
                 <ChoiceField
                     label="Price"
                     multiple
-                    options={PRICES}
+                    options={priceOptions(city)}
                     value={draft.price ?? []}
                     onChange={set('price')}
                 />

@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { useCity } from '../../context/CityContext';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import AreaChip from './AreaChip';
@@ -8,6 +9,7 @@ import { formatMoment, refinementsOf } from './filters';
 import TableSheet from './TableSheet';
 
 export default function PlaceChips({ filters, onChange }) {
+    const { city } = useCity();
     const [isChoosingTable, setChoosingTable] = useState(false);
     const { table, openNow, area } = filters;
 
@@ -19,7 +21,7 @@ export default function PlaceChips({ filters, onChange }) {
 
     return (
         <ChipRow>
-            {refinementsOf(filters).map(({ name, title }) => (
+            {refinementsOf(filters, city).map(({ name, title }) => (
                 <Chip
                     key={name}
                     icon={X}

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { colors, layout, radii, space } from '../../styles';
 import OpenLabel from '../hours/OpenLabel';
 import Picture from '../media/Picture';
@@ -19,18 +19,24 @@ const WHY = {
 
 /** A place in a list, with its own side margins. `children` go under its facts, outside the part that opens it. */
 export default function PlaceRow({ place, onOpen, children }) {
-    const openPlace = useOpenPlace();
+    const navigation = useNavigation();
     const why = WHY[place.match?.kind]?.(place.match.text);
 
     function handlePress() {
         onOpen?.();
-        openPlace(place);
+        navigation.navigate('Place', { id: place.id });
     }
 
     return (
         <View style={styles.row}>
             <Tappable onPress={handlePress} style={styles.summary}>
-                <Picture media={place.cover} category={place.category} size="thumb" style={styles.picture} />
+                <Picture
+                    media={place.cover}
+                    category={place.category}
+                    seed={place.id}
+                    size="thumb"
+                    style={styles.picture}
+                />
                 <View style={[layout.fill, layout.tight]}>
                     <PlaceTitle place={place} />
                     <PlaceFacts place={place} />

@@ -1,8 +1,7 @@
-import { DIETS } from '@city-plans/rules/constants.js';
 import { formatDistance } from '@city-plans/rules/geo.js';
+import { DIET_OPTIONS } from '../../constants/diets';
+import { priceSigns } from '../../utils/places';
 import { formatDay, formatTime } from '../../utils/time';
-
-const dietLabel = (diet) => diet[0].toUpperCase() + diet.slice(1).replace('_', '-');
 
 /** The filters that are one choice among a few, in the order that the sheet shows them. */
 export const CHOICES = {
@@ -16,12 +15,12 @@ export const CHOICES = {
     },
     minRating: { label: 'Rating', options: [3.5, 4, 4.5].map((value) => ({ value, label: `★ ${value}+` })) },
     maxKm: { label: 'Distance', options: [0.5, 1, 3, 10].map((value) => ({ value, label: formatDistance(value) })) },
-    diet: { label: 'Diet', options: DIETS.map((value) => ({ value, label: dietLabel(value) })) },
+    diet: { label: 'Diet', options: DIET_OPTIONS },
 };
 
 export const SWITCHES = { wheelchair: 'Wheelchair access', outdoorSeating: 'Outdoor seating' };
 
-export const PRICES = ['Cheap', 'Moderate', 'Pricey', 'Splurge'].map((label, index) => ({ value: index + 1, label }));
+export const priceOptions = (city) => [1, 2, 3, 4].map((value) => ({ value, label: priceSigns(value, city.id) }));
 
 /** Everything that the sheet sets, cleared. */
 export const NO_REFINEMENTS = Object.fromEntries(
@@ -33,10 +32,10 @@ export const formatMoment = ({ date, time }) => `${formatDay(date)} ${formatTime
 const labelsOf = (options, values) => options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
 
 /** What the sheet has set, as `[{name, title}]`, for a chip each. */
-export function refinementsOf(filters) {
+export function refinementsOf(filters, city) {
     const titles = [
         ...Object.entries(CHOICES).map(([name, { options }]) => [name, labelsOf(options, [filters[name]])[0]]),
-        ['price', labelsOf(PRICES, filters.price ?? []).join(', ')],
+        ['price', labelsOf(priceOptions(city), filters.price ?? []).join(', ')],
         ['openAt', filters.openAt && `Open ${formatMoment(filters.openAt)}`],
         ...Object.entries(SWITCHES).map(([name, label]) => [name, filters[name] && label]),
     ];
