@@ -1,0 +1,47 @@
+import { ACHIEVEMENTS } from '@city-plans/rules/social/achievements.js';
+import { sql } from 'kysely';
+import { inTransaction } from '../../db/sql.js';
+import { notify } from '../notices/service.js';
+
+// Counted from what stands now, so a mark that is switched off and on again counts once.
+const COUNTS = {
+    reviews: (userId) => sql`select count(*) from reviews where user_id = ${userId}`,
+    plans: (userId) => sql`select count(*) from goings where user_id = ${userId}`,
+    nights: (userId) => sql`
+        select count(*) from goings join venues on venues.id = goings.venue_id
+        where goings.user_id = ${userId} and venues.category = 'nightlife'`,
+    places: (userId) => sql`select count(*) from (
+        select venue_id from goings where user_id = ${userId}
+        union select venue_id from reservations where user_id = ${userId} and status in ('requested', 'confirmed')
+        union select venue_id from tickets where buyer_id = ${userId} and status in ('valid', 'used')
+    ) visited`,
+};
+
+const COUNTS_MOVED_BY = { review: ['reviews'], going: ['places', 'plans', 'nights'], booking: ['places'] };
+
+/** Awards, with a notice, whatever a `review`, a `going` or a `booking` has just earned. Usually one query. */
+export async function awardAchievements(outer, userId, deed) {
+    if (!userId) return;
+    const inReach = ACHIEVEMENTS.filter(({ counts }) => COUNTS_MOVED_BY[deed].includes(counts));
+    const reached = inReach.map(
+        ({ code, counts, goal }) => sql`
+            select ${userId}::uuid, ${sql.lit(code)}, ${outer.now}::timestamptz
+            where (${COUNTS[counts](userId)}) >= ${sql.lit(goal)}`,
+    );
+    await inTransaction(outer, async (ctx) => {
+        const { rows } = await sql`
+            insert into achievements (user_id, code, earned_at) ${sql.join(reached, sql` union all `)}
+            on conflict do nothing returning code`.execute(ctx.db);
+        for (const { title, task } of inReach.filter(({ code }) => rows.some((row) => row.code === code))) {
+            await notify(ctx, userId, `Achievement earned: ${title}`, `${task}: done.`, { screen: 'Profile' });
+        }
+    });
+}
+
+export const achievementsOf = ({ db }, userId) =>
+    db
+        .selectFrom('achievements')
+        .select(['code', 'earnedAt'])
+        .where('userId', '=', userId)
+        .orderBy('earnedAt')
+        .execute();
