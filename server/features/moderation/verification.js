@@ -1,0 +1,40 @@
+import { foldText } from '@city-plans/rules/search/fold.js';
+import { sql } from 'kysely';
+import { selectPage } from '../../db/paging.js';
+import { inTransaction } from '../../db/sql.js';
+import { notFound } from '../../errors.js';
+import { notify } from '../notices/service.js';
+
+/** The venues that have an owner, newest first, with what an operator needs to check who that is. */
+export function listOwnedVenues({ db }, { q, ...paging }) {
+    const query = db
+        .selectFrom('venues')
+        .innerJoin('users', 'users.id', 'venues.ownerId')
+        .select(['venues.id', 'name', 'venues.city', 'address', 'venues.phone', 'status', 'verifiedAt'])
+        .select(['displayName as ownerName', sql`coalesce(users.email, users.phone)`.as('ownerContact')])
+        .where('ownerId', 'is not', null)
+        .$if(Boolean(q), (named) => named.where(sql`strpos(search_name, ${foldText(q)}) > 0`));
+    return selectPage(query, paging, ['venues.createdAt', 'venues.id']);
+}
+
+export const setVerified = (outerCtx, id, verified) =>
+    inTransaction(outerCtx, async (ctx) => {
+        const venue = await ctx.db
+            .selectFrom('venues')
+            .select(['name', 'ownerId', 'verifiedAt'])
+            .where('id', '=', id)
+            .forNoKeyUpdate()
+            .executeTakeFirst();
+        if (!venue?.ownerId) throw notFound('venue');
+        if (Boolean(venue.verifiedAt) === verified) return;
+
+        await ctx.db
+            .updateTable('venues')
+            .set({ verifiedAt: verified ? ctx.now : null })
+            .where('id', '=', id)
+            .execute();
+        const [title, body] = verified
+            ? [`${venue.name} is verified`, 'You can now sell paid tickets.']
+            : [`${venue.name} is no longer verified`, 'Its paid tickets are off sale.'];
+        await notify(ctx, venue.ownerId, title, body, { screen: 'Business' });
+    });
