@@ -9,16 +9,13 @@ create table staff (
 );
 create index on staff (user_id);
 
--- One row for each time that a door read a ticket. The scanner chooses scan_id, so sending again adds nothing.
+-- One row for each time that a door let a ticket in. The scanner chooses scan_id, so sending again adds nothing.
 create table scans (
     post_id uuid not null references posts on delete cascade,
     scan_id text not null,
     ticket_id uuid not null references tickets on delete cascade,
     scanned_by uuid references users on delete set null,
     scanned_at timestamptz not null,
-    -- Whether the door let the holder in. An offline door can be wrong, and that is a conflict.
-    admitted boolean not null,
-    result text not null,
     primary key (post_id, scan_id)
 );
 create index on scans (ticket_id);

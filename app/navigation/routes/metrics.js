@@ -1,1 +1,3 @@
-export default [];
+import MetricsScreen from '../../screens/MetricsScreen';
+
+export default [{ name: 'Metrics', component: MetricsScreen, path: 'app/post/:postId/metrics' }];
