@@ -10,6 +10,9 @@ export function idempotencyKeyOf(request) {
     return key || undefined;
 }
 
+export const keyReused = () =>
+    conflict('idempotency_key_reused', 'That Idempotency-Key was already used for a different request.');
+
 /**
  * Runs `work` once for a person's key, and gives a repeat the first answer. The key is written in the same
  * transaction as the work, so a concurrent repeat waits for it, and a refusal or a crash leaves the key unused.
@@ -39,6 +42,6 @@ export function answerOnce(outerCtx, request, key, work) {
         }
         const first = await ctx.db.selectFrom('idempotencyKeys').selectAll().where(thisKey).executeTakeFirstOrThrow();
         if (first.fingerprint.equals(fingerprint)) return first.answer;
-        throw conflict('idempotency_key_reused', 'That Idempotency-Key was already used for a different request.');
+        throw keyReused();
     });
 }

@@ -25,7 +25,8 @@ function readInput(route, request) {
  *   params, query, body  yup schemas. Path parameters named `id` or `…Id` are checked without one.
  *   upload               true when the body is multipart; the handler reads it from `request`
  *   returns              the reply's shape, or a content type for a file; with neither, the reply is 204
- *   idempotent           true to run the handler in one transaction, once per Idempotency-Key
+ *   idempotent           true to run the handler in one transaction, once per Idempotency-Key;
+ *                        'byHandler' when the handler honours the key itself
  *   bodyLimit, maxValues to raise the limits on a JSON body
  *   handler(ctx, {user, params, query, body, record, venue, address, request, reply})
  */
@@ -51,7 +52,7 @@ export function mountRoute(app, services, route) {
             ...found,
             ...readInput(route, request),
         };
-        const key = route.idempotent && idempotencyKeyOf(request);
+        const key = route.idempotent === true && idempotencyKeyOf(request);
         const work = (workCtx) => route.handler(workCtx, input);
         const answer = await (key ? answerOnce(ctx, request, key, work) : work(ctx));
         if (!returns) return reply.code(204).send();

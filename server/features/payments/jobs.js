@@ -1,0 +1,3 @@
+import { returnMoney } from './service.js';
+
+export const tasks = { refund: returnMoney };

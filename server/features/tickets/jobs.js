@@ -1,0 +1,11 @@
+import { MINUTE_MS } from '@city-plans/rules/constants.js';
+import { continueCancelling, tellNewTime } from './eventChanges.js';
+import { reconcilePayments } from './paying.js';
+import { expireAllHolds } from './stock.js';
+
+export const tasks = { cancelEvent: continueCancelling, newTime: tellNewTime };
+
+export const timers = [
+    { name: 'reconcile payments', everyMs: 5000, run: reconcilePayments },
+    { name: 'expire holds', everyMs: MINUTE_MS, run: expireAllHolds },
+];
