@@ -19,3 +19,6 @@ create table idempotency_keys (
     expires_at timestamptz not null,
     primary key (user_id, route, key)
 );
+
+-- A notice that names someone says so in `about`, and goes when their account does.
+create index on notices ((data ->> 'about')) where data ->> 'about' is not null;

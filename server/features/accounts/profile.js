@@ -2,10 +2,13 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { inTransaction, onViolation } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
+import { approveAllRequests } from '../follows/service.js';
 import { attachUploads } from '../media/service.js';
+import { personSearchName } from '../people/person.js';
+import { standingOf } from '../people/service.js';
 
-export async function readMe({ db }, userId) {
-    const me = await db
+export async function readMe(ctx, userId) {
+    const me = await ctx.db
         .selectFrom('users')
         .selectAll()
         .select([
@@ -18,7 +21,8 @@ export async function readMe({ db }, userId) {
         ])
         .where('id', '=', userId)
         .executeTakeFirstOrThrow();
-    return { ...me, role: me.venues.some((venue) => venue.role === 'owner') ? 'business' : 'member' };
+    const role = me.venues.some((venue) => venue.role === 'owner') ? 'business' : 'member';
+    return { ...me, role, ...(await standingOf(ctx, userId)) };
 }
 
 function handleTaken() {
@@ -34,8 +38,12 @@ async function replaceAvatar(ctx, user, avatarId) {
 export const updateProfile = (outerCtx, user, { avatarId, ...fields }) =>
     inTransaction(outerCtx, async (ctx) => {
         const changes = { ...fields, ...(avatarId !== undefined && (await replaceAvatar(ctx, user, avatarId))) };
-        if (Object.keys(changes).length > 0) {
-            await ctx.db.updateTable('users').set(changes).where('id', '=', user.id).execute();
-        }
+        const searchName = personSearchName({ ...user, ...changes });
+        await ctx.db
+            .updateTable('users')
+            .set({ ...changes, searchName })
+            .where('id', '=', user.id)
+            .execute();
+        if (changes.isPrivate === false) await approveAllRequests(ctx, user.id);
         return readMe(ctx, user.id);
     }).catch(onViolation('users_handle_unique', handleTaken));

@@ -1,11 +1,13 @@
 import * as schemas from '@city-plans/rules/accounts/schemas.js';
 import { anyone, member } from '../../http/access.js';
 import { array, boolean, extend, instant, object, person, string } from '../../http/shapes.js';
+import { ownStandingFields } from '../people/service.js';
 import { readMe, updateProfile } from './profile.js';
 import { endSession } from './sessions.js';
 import { resetPassword, sendResetCode, sendSignInCode, signInByCode, signInByEmail, signUpByEmail } from './signIn.js';
 
 const me = extend(person, {
+    ...ownStandingFields,
     email: string,
     phone: string,
     bio: string,

@@ -7,6 +7,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { refundAllowance, spendAllowance } from '../../db/allowances.js';
 import { inTransaction, onViolation } from '../../db/sql.js';
 import { conflict, invalid, Refusal } from '../../errors.js';
+import { personSearchName } from '../people/person.js';
 import { allowCode, issueCode, redeemCode, wrongCode } from './codes.js';
 import { readMe } from './profile.js';
 import { endAllSessions, startSession } from './sessions.js';
@@ -34,7 +35,7 @@ async function addUser({ db, now }, fields) {
     for (let handle = stem.length >= 3 ? stem : `member${randomInt(1e6)}`; ;) {
         const user = await db
             .insertInto('users')
-            .values({ ...fields, handle, createdAt: now })
+            .values({ ...fields, handle, searchName: personSearchName({ ...fields, handle }), createdAt: now })
             .onConflict((clash) => clash.column('handle').doNothing())
             .returning('id')
             .executeTakeFirst();
@@ -94,7 +95,10 @@ export async function signInByCode(ctx, { phone: typed, code, displayName = 'New
     await redeemCode(ctx, phone, code);
     const known = await findUser(ctx, 'phone', phone);
     if (known) return signInAs(ctx, known.id);
-    return signInAs(ctx, await addUser(ctx, { phone, displayName }).catch(onViolation('users_phone_unique', wrongCode)));
+    return signInAs(
+        ctx,
+        await addUser(ctx, { phone, displayName }).catch(onViolation('users_phone_unique', wrongCode)),
+    );
 }
 
 /** Answers alike whether or not the address has an account. */

@@ -15,7 +15,7 @@ const REPORTS = {
 /** Reporting the same thing again, while the first report waits, adds nothing. */
 export async function fileReport(ctx, user, report) {
     const [target] = await describeTargets(ctx, report.targetType, [report.targetId]);
-    if (!target) throw notFound('item');
+    if (!target || target.status === 'pending') throw notFound('item');
     if (target.userId === user.id) throw invalid('targetId', "You can't report yourself or what you wrote.");
 
     await spendAllowance(ctx, REPORTS, user.id);

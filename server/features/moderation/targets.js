@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { amongIds } from '../../db/sql.js';
 import { reinstateAccount, suspendAccount } from '../accounts/service.js';
+import { removeReview } from '../reviews/service.js';
 import { editVenue, hideVenue } from '../venues/service.js';
 
 const writingIn = (table) => (db) =>
@@ -13,7 +14,7 @@ const writingIn = (table) => (db) =>
 
 /** For each kind of thing that can be reported: how to describe it, what upholding a report does, and how to undo that. */
 export const TARGETS = {
-    review: { select: writingIn('reviews') },
+    review: { select: writingIn('reviews'), uphold: removeReview },
     comment: { select: writingIn('comments') },
     user: {
         select: (db) =>
@@ -23,7 +24,9 @@ export const TARGETS = {
     },
     venue: {
         select: (db) =>
-            db.selectFrom('venues as target').select(['id', 'id as venueId', 'name as title', 'address as text']),
+            db
+                .selectFrom('venues as target')
+                .select(['id', 'id as venueId', 'name as title', 'address as text', 'status']),
         uphold: hideVenue,
         undo: (ctx, id) => editVenue(ctx, id, () => ({ status: 'live', suspendedAt: null })),
     },

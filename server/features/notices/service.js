@@ -1,4 +1,5 @@
 import { DAY_MS } from '@city-plans/rules/constants.js';
+import { sql } from 'kysely';
 import { later } from '../../clock.js';
 import { selectPage } from '../../db/paging.js';
 import { inTransaction, json } from '../../db/sql.js';
@@ -38,3 +39,9 @@ export const markNoticesRead = ({ db, now }, user) =>
 
 export const removeOldNotices = ({ db, now }) =>
     db.deleteFrom('notices').where('createdAt', '<', later(now, -KEEP_MS)).execute();
+
+export const removeNoticesAbout = ({ db }, userId) =>
+    db
+        .deleteFrom('notices')
+        .where(sql`data ->> 'about' = ${userId}`)
+        .execute();
