@@ -1,5 +1,6 @@
 import { array, media, string } from '../../http/shapes.js';
 import { galleryOf } from '../media/service.js';
+import { placePart as menus } from '../menus/service.js';
 import { placePart as posts } from '../posts/service.js';
 import { placePart as reviews } from '../reviews/service.js';
 
@@ -12,4 +13,4 @@ const gallery = {
 };
 
 /** What other features add to a place's page. Each is `{shape, read(ctx, venue, viewer)}` over the same fields. */
-export const PARTS = [gallery, reviews, posts];
+export const PARTS = [gallery, menus, reviews, posts];
