@@ -49,7 +49,11 @@ export default function PlaceScreen({ route }) {
         <View style={layout.fill}>
             <PlaceTopBar place={place} fade={fade} />
             <Screen padded={false} footer={actions} {...scrollProps}>
-                <MediaCarousel media={place.media ?? [place.cover].filter(Boolean)} category={place.category} />
+                <MediaCarousel
+                    media={place.media ?? [place.cover].filter(Boolean)}
+                    category={place.category}
+                    seed={id}
+                />
                 <View style={styles.body}>
                     <PlaceHeading place={place} />
                     <HoursPanel place={place} />

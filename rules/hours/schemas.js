@@ -1,6 +1,7 @@
 import { array, object, string } from 'yup';
+import { date, optionalText, wholeNumber } from '../fields.js';
 import { asPairs, openingsFromPairs } from './schedule.js';
-import { DAY_MINUTES, timeOf, WEEKDAY_NAMES, WEEKDAYS } from './wallClock.js';
+import { DAY_MINUTES, daysBetween, timeOf, WEEKDAY_NAMES, WEEKDAYS } from './wallClock.js';
 
 export const MAX_OPENINGS_A_DAY = 6;
 
@@ -35,11 +36,11 @@ function overlapWithNightBefore(hours, weekday) {
 }
 
 /** One day's list of ['HH:mm', 'HH:mm'] pairs; an empty list is closed. */
-export const dayHours = (name = 'The day') =>
+const dayHours = (name) =>
     array(array(string()))
         .label(name)
         .transform((value) => (Array.isArray(value) ? asPairs(value) : value))
-        .max(MAX_OPENINGS_A_DAY, '${path} can have at most ${max} openings.')
+        .max(MAX_OPENINGS_A_DAY, 'A day can have at most ${max} openings.')
         .test('openings', (pairs, { createError }) => {
             if (pairs == null || pairs.length > MAX_OPENINGS_A_DAY) return true;
             if (!isDay(pairs)) return createError({ message: '${path} needs times such as 09:00 and 17:00.' });
@@ -65,3 +66,41 @@ export const weeklyHours = () =>
             }
             return true;
         });
+
+export const MAX_NOTE_LENGTH = 120;
+const MAX_CLOSURE_DAYS = 366;
+
+const note = optionalText(MAX_NOTE_LENGTH).label('Note');
+
+export const usualHours = object({
+    hours: weeklyHours().defined('Hours is required; null means unknown.'),
+    kitchenHours: weeklyHours().label('Kitchen hours'),
+});
+
+export const specialDay = object({
+    date: date().required().label('Date'),
+    hours: dayHours('The opening').required(),
+    note,
+});
+
+export const closure = object({
+    from: date().required().label('First day'),
+    to: date()
+        .required()
+        .label('Last day')
+        .test('order', 'The last day cannot be before the first.', (to, { parent }) => !(to < parent.from))
+        .test(
+            'length',
+            'A closure can last a year at most.',
+            (to, { parent }) => !(daysBetween(parent.from, to) >= MAX_CLOSURE_DAYS),
+        ),
+    note,
+});
+
+export const hoursQuery = object({ from: date(), days: wholeNumber(1, 366).default(7) });
+
+/** The editor's step: one day's hours, copied to each of `days`. */
+export const hoursForDays = object({
+    days: array(string().oneOf(WEEKDAYS)).min(1, 'Choose at least one day.'),
+    pairs: dayHours('The opening').required(),
+});

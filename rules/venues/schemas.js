@@ -13,7 +13,10 @@ const HAS_SCHEME = /^[a-z][a-z\d+-]*:/i;
 const withScheme = (address) =>
     typeof address !== 'string' || !address || HAS_SCHEME.test(address) ? address : `https://${address}`;
 
-const withoutRepeats = (list) => (Array.isArray(list) ? [...new Set(list)] : list);
+const setOf = (item) =>
+    array(item.required()).transform((list) =>
+        Array.isArray(list) ? [...new Set(list.map((value) => item.cast(value, { assert: false })))] : list,
+    );
 
 export const pin = object({ lat: latitude().required(), lng: longitude().required() });
 
@@ -28,8 +31,8 @@ const details = object({
         .transform(withScheme)
         .matches(WEB_ADDRESS, 'Enter a web address such as example.com.')
         .label('Website'),
-    cuisines: array(text(1, 40).lowercase().required()).transform(withoutRepeats).max(MAX_CUISINES).label('Cuisines'),
-    diets: array(string().oneOf(DIETS).required()).transform(withoutRepeats).max(DIETS.length).label('Diets'),
+    cuisines: setOf(text(1, 40).lowercase()).max(MAX_CUISINES).label('Cuisines'),
+    diets: setOf(string().oneOf(DIETS)).max(DIETS.length).label('Diets'),
     priceLevel: wholeNumber(1, 4).nullable().label('Price level'),
     wheelchair: string().oneOf(['yes', 'limited', 'no']).nullable().label('Wheelchair access'),
     outdoorSeating: boolean().nullable().label('Outdoor seating'),
@@ -41,9 +44,10 @@ const required = (...names) => Object.fromEntries(names.map((name) => [name, det
 export const venueBasics = details.shape({
     ...required('name', 'category', 'address'),
     city: cityId().required().label('City'),
+    hours: weeklyHours(),
 });
 
-export const newVenue = venueBasics.concat(pin).shape({ hours: weeklyHours() });
+export const newVenue = venueBasics.concat(pin);
 
 export const venueChanges = details.shape({ status: string().oneOf(['live', 'hidden']).label('Status') });
 

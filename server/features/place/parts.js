@@ -1,4 +1,5 @@
 import { array, media, string } from '../../http/shapes.js';
+import { placePart as claim } from '../claims/service.js';
 import { galleryOf } from '../media/service.js';
 import { placePart as menus } from '../menus/service.js';
 import { placePart as posts } from '../posts/service.js';
@@ -13,4 +14,4 @@ const gallery = {
 };
 
 /** What other features add to a place's page. Each is `{shape, read(ctx, venue, viewer)}` over the same fields. */
-export const PARTS = [gallery, menus, reviews, posts];
+export const PARTS = [gallery, claim, menus, reviews, posts];

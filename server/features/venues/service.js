@@ -28,6 +28,8 @@ export async function requireVenue({ db }, id, viewer) {
     throw notFound('place');
 }
 
+export const startsWithReservations = (category) => category !== 'outdoors';
+
 function checkWithinCity(cityId, pin) {
     const city = findCity(cityId);
     if (distanceKm(city, pin) <= CITY_RADIUS_KM) return;
@@ -48,13 +50,12 @@ export async function createVenue({ db, now }, owner, { hours, ...details }) {
     const { zone, currency } = findCity(details.city);
     const columns = withDerivedColumns({
         ...details,
-        area: details.area ?? nearestArea(details.city, details)?.name,
         schedule: scheduleFromHours(hours),
         zone,
         currency,
         ownerId: owner.id,
         status: 'pending',
-        takesReservations: details.category !== 'outdoors',
+        takesReservations: startsWithReservations(details.category),
         createdAt: now,
     });
     return db.insertInto('venues').values(columns).returningAll().executeTakeFirst();
@@ -88,7 +89,8 @@ export const editVenue = (outerCtx, id, edit) =>
 export const confirmPin = (ctx, id, pin) =>
     editVenue(ctx, id, (_, venue) => {
         checkWithinCity(venue.city, pin);
-        return { ...pin, status: venue.status === 'pending' ? 'live' : venue.status };
+        const area = venue.area ?? nearestArea(venue.city, pin)?.name;
+        return { ...pin, area, status: venue.status === 'pending' ? 'live' : venue.status };
     });
 
 export const changeDetails = (ctx, id, changes) =>

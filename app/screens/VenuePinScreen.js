@@ -1,0 +1,51 @@
+import { findCity } from '@city-plans/rules/cities/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import ActionBar from '../components/ActionBar';
+import OwnedVenue from '../components/business/OwnedVenue';
+import Button from '../components/Button';
+import PinPicker from '../components/map/PinPicker';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import { useBanner } from '../context/BannerContext';
+import { useConfirmPin } from '../hooks/useVenues';
+import { openScreen } from '../services/navigation';
+
+export default function VenuePinScreen({ route }) {
+    return (
+        <OwnedVenue venueId={route.params.venueId} title="Place your pin">
+            {(venue) => <PinEditor venue={venue} />}
+        </OwnedVenue>
+    );
+}
+
+function PinEditor({ venue }) {
+    const [pin, setPin] = useState({ lat: venue.lat, lng: venue.lng });
+    const [isNew] = useState(venue.status === 'pending');
+    const confirmPin = useConfirmPin(venue.id);
+    const { showBanner } = useBanner();
+    const navigation = useNavigation();
+
+    function handleConfirmed() {
+        showBanner({ title: isNew ? `${venue.name} is live` : 'Pin moved', tone: 'success' });
+        if (isNew) openScreen('Business', { venueId: venue.id });
+        else navigation.goBack();
+    }
+
+    const footer = (
+        <ActionBar>
+            <Button
+                title={isNew ? 'Confirm pin and go live' : 'Save pin'}
+                busy={confirmPin.isPending}
+                onPress={() => confirmPin.mutate(pin, { onSuccess: handleConfirmed })}
+            />
+        </ActionBar>
+    );
+
+    return (
+        <Screen title="Place your pin" subtitle={isNew ? 'Step 2 of 2' : venue.name} footer={footer}>
+            <Text color="secondary">Put the pin on the entrance at {venue.address}. Directions will lead there.</Text>
+            <PinPicker city={findCity(venue.city)} value={pin} onChange={setPin} />
+        </Screen>
+    );
+}
