@@ -5,88 +5,124 @@ import { isListedPost } from './posts.js';
 import { typoPatterns } from './typos.js';
 
 const MAX_WORDS = 12;
-const MIN_INNER_PART = 3;
+const INDEXED_WORDS = 3;
 const MIN_TYPO_NAME = 3;
 const MIN_TYPO_WORD = 4;
 // As in typo_keys, in the migration.
 const TYPO_STEM = 5;
 const KIND_OF_PLACE = /^(restaurants?|food|cuisine|places?)$/;
 
-// These are the expressions that the indexes are built on.
+// The indexes are built on these expressions, apart from NAME.
 const LETTERS = sql`replace(venues.search_name, ' ', '')`;
 const NAME_AND_CUISINES = sql`(' ' || venues.search_name || ' ' || venues.search_cuisines)`;
-const NAME = sql`(' ' || venues.search_name)`;
+const NAME = sql`(' ' || venues.search_name || ' ')`;
 
-export const wordsOf = (text) => [...new Set(foldText(text).split(' ').filter(Boolean))].slice(0, MAX_WORDS);
+/** A query's distinct words, longest first. */
+export const wordsOf = (text) =>
+    [...new Set(foldText(text).split(' ').filter(Boolean))].slice(0, MAX_WORDS).sort((a, b) => b.length - a.length);
+
+/*
+ * Each condition is a function of `value`, which puts a text into the SQL. Shown, the planner can weigh how common
+ * the text is. Hidden in a subquery, one plan on the text indexes serves every search and is made only once.
+ */
+export const shown = (text) => sql`${text}::text`;
+const hidden = (text) => sql`(select ${text}::text)`;
+
+const wordStarts = (words) => words.map((word) => `% ${word}%`);
+
+/** Only the first few patterns get a clause that an index can use, so there are few distinct statements. */
+const likeAll = (text, patterns, value) =>
+    allOf([
+        ...patterns.slice(0, INDEXED_WORDS).map((pattern) => sql`${text} like ${value(pattern)}`),
+        sql`${text} like all(${patterns.slice(INDEXED_WORDS)}::text[])`,
+    ]);
 
 /** Each word starts some word of `text`, which must begin with a space. */
-export const startsWords = (text, words) => allOf(words.map((word) => sql`${text} like ${`% ${word}%`}`));
+export const startsWords = (text, words, value = shown) => likeAll(text, wordStarts(words), value);
 
-const hasTypoKey = (stem) => sql`typo_keys(venues.search_name) && less_one_letter(${stem})`;
+const nameHasWords = (words) => sql`${NAME} like all(${wordStarts(words)}::text[])`;
 
-/** "starts a word" twice over: the first can use the index, and the second rules out a match on the cuisine alone. */
-const startsNameWords = (words) => sql`${startsWords(NAME_AND_CUISINES, words)} and ${startsWords(NAME, words)}`;
+// One or two Latin letters turn up inside most names, so they have to start a word. Two kanji are a word.
+const canBePart = (word) => word.length > 2 || /[^ -\u052f]/.test(word);
+
+const matcher = (kind, condition) => ({
+    kind,
+    where: condition(shown),
+    hits: sql`select id from venues where ${condition(hidden)}`,
+});
 
 function nameMatchers(letters, words) {
-    // A letter or two turns up inside most names, so beside other words it has to start one.
-    const isPart = (word) =>
-        word.length >= MIN_INNER_PART ? sql`${LETTERS} like ${`%${word}%`}` : startsNameWords([word]);
-    const inside = sql`${LETTERS} like ${`%${letters}%`}`;
+    const parts = words.filter(canBePart);
+    const hasParts = (value) => likeAll(LETTERS, parts.map((part) => `%${part}%`), value);
     return [
-        sql`${LETTERS} = ${letters}`,
-        sql`${LETTERS} like ${`${letters}%`}`,
-        startsNameWords(words),
-        words.length > 1 ? sql`(${inside} or ${allOf(words.map(isPart))})` : inside,
-    ].map((where) => ({ kind: 'name', where }));
+        (value) => sql`${LETTERS} = ${value(letters)}`,
+        (value) => sql`${LETTERS} ~>=~ ${value(letters)} and ${LETTERS} ~<~ ${value(`${letters}\u{10ffff}`)}`,
+        (value) => sql`${startsWords(NAME_AND_CUISINES, words, value)} and ${nameHasWords(words)}`,
+        canBePart(letters) && ((value) => sql`${LETTERS} like ${value(`%${letters}%`)}`),
+        words.length > 1 &&
+            parts.length > 0 &&
+            ((value) => sql`${hasParts(value)} and ${nameHasWords(words.filter((word) => !canBePart(word)))}`),
+    ].flatMap((condition) => (condition ? matcher('name', condition) : []));
 }
 
 function cuisineMatcher(words) {
     const telling = words.filter((word) => !KIND_OF_PLACE.test(word));
     const wanted = telling.length > 0 ? telling : words;
-    const anyWord = wanted.map((word) => `% ${word}%`);
+    const namesCuisine = sql`' ' || venues.search_cuisines like any(${wordStarts(wanted)}::text[])`;
+    return matcher('cuisine', (value) => sql`${startsWords(NAME_AND_CUISINES, wanted, value)} and ${namesCuisine}`);
+}
+
+/** Matches a venue through its rows in another table. `text` is the title to show. */
+function ownedMatcher(kind, table, title, condition) {
+    const rows = sql`from ${table} where ${table}.venue_id = venues.id and ${condition(shown)}`;
     return {
-        kind: 'cuisine',
-        where: sql`${startsWords(NAME_AND_CUISINES, wanted)} and ' ' || venues.search_cuisines like any(${anyWord})`,
+        kind,
+        where: sql`exists (select ${rows})`,
+        hits: sql`select venue_id as id from ${table} where ${condition(hidden)}`,
+        text: sql`(select ${title} ${rows} order by length(${title}), ${title} limit 1)`,
     };
 }
 
-/** Matches a venue through rows of its own in another table. `text` names the one to show. */
-function ownedMatcher(kind, rows, title) {
-    return { kind, where: sql`exists (select ${rows})`, text: sql`(select min(${title}) ${rows})` };
+/** The index narrows by the `stems`' keys, and `where` has the last word. */
+function typoMatcher(stems, where) {
+    const keys = stems.map((stem) => sql`typo_keys(venues.search_name) && (select less_one_letter(${stem}))`);
+    return { kind: 'typo', where, hits: sql`select id from venues where ${allOf([...keys, where])}` };
 }
 
 function typoMatchers(letters, words) {
-    const isNear = (word) =>
-        word.length < MIN_TYPO_WORD
-            ? startsNameWords([word])
-            : sql`${hasTypoKey([...word].slice(0, TYPO_STEM).join(''))}
-                and ${NAME} like any(${typoPatterns(word).map((pattern) => `% ${pattern}%`)})`;
-    const wholeName = sql`${hasTypoKey(letters)} and ${LETTERS} || '' like any(${typoPatterns(letters)})`;
+    const lengthOf = (text) => [...text].length;
+    const long = words.filter((word) => lengthOf(word) >= MIN_TYPO_WORD).slice(0, INDEXED_WORDS);
+    // A short word with a typo could start almost anything, so it has to be whole.
+    const nearWords = long.map((word) => {
+        const end = lengthOf(word) < TYPO_STEM ? ' %' : '%';
+        return sql`${NAME} like any(${typoPatterns(word).map((pattern) => `% ${pattern}${end}`)}::text[])`;
+    });
+    const stems = long.map((word) => [...word].slice(0, TYPO_STEM).join(''));
     return [
-        letters.length >= MIN_TYPO_NAME && wholeName,
-        words.some((word) => word.length >= MIN_TYPO_WORD) && allOf(words.map(isNear)),
-    ].flatMap((where) => (where ? { kind: 'typo', where, isRare: true } : []));
+        // Joining '' keeps the planner from trying each pattern on the trigram index.
+        lengthOf(letters) >= MIN_TYPO_NAME &&
+            typoMatcher([letters], sql`${LETTERS} || '' like any(${typoPatterns(letters)}::text[])`),
+        long.length > 0 && typoMatcher(stems, allOf([nameHasWords(words.filter((word) => !long.includes(word))), ...nearWords])),
+    ].filter(Boolean);
 }
 
 /**
- * The ways in which a venue can match a search, best first, as `{kind, where, text}` with SQL on `venues`.
- * `isRare` marks those too costly to try on one venue after another.
+ * The ways in which a venue can match a search, best first. Each has a `kind`, a condition on `venues` (`where`),
+ * and a query that finds the same venues through an index (`hits`).
  */
 export function matchersFor(q, now) {
     const words = wordsOf(q);
-    if (words.length === 0) return [{ kind: 'name', where: sql`strpos(venues.name, ${q}) > 0`, isRare: true }];
+    if (words.length === 0) return [matcher('name', (value) => sql`strpos(venues.name, ${value(q)}) > 0`)];
 
     const letters = foldText(q).replaceAll(' ', '');
-    const dishes = sql`from menu_items
-        where menu_items.venue_id = venues.id and ${startsWords(sql`(' ' || menu_items.search_text)`, words)}`;
-    const events = sql`from posts
-        where posts.venue_id = venues.id and posts.kind = 'event' and ${isListedPost(now)}
-            and ${startsWords(sql`(' ' || posts.search_title)`, words)}`;
+    const isDish = (value) => startsWords(sql`(' ' || menu_items.search_text)`, words, value);
+    const isEvent = (value) =>
+        sql`posts.kind = 'event' and ${isListedPost(now)} and ${startsWords(sql`(' ' || posts.search_title)`, words, value)}`;
     return [
         ...nameMatchers(letters, words),
         cuisineMatcher(words),
-        ownedMatcher('dish', dishes, sql`menu_items.name`),
-        ownedMatcher('event', events, sql`posts.title`),
+        ownedMatcher('dish', sql`menu_items`, sql`menu_items.name`, isDish),
+        ownedMatcher('event', sql`posts`, sql`posts.title`, isEvent),
         ...typoMatchers(letters, words),
     ];
 }

@@ -10,37 +10,32 @@ import { stagesFor } from './stages.js';
 import { couldSeat, keepThoseWithRoom } from './tables.js';
 
 // Few sizes make few prepared statements.
-const BATCH_SIZES = [21, 32, 51, 101];
+const BATCH_SIZES = [21, 32, 101];
 // After ruling out this many by hours or tables, a page ends early, and its cursor carries on from there.
 const MOST_REJECTED = 400;
-const PLAIN_FIELDS = ['city', 'lat', 'lng', 'category', 'sort', 'limit', 'cursor'];
+// With only these, one plan suits every request.
+const PLAIN_FIELDS = ['q', 'city', 'lat', 'lng', 'category', 'sort', 'limit', 'cursor'];
 
-function readCursor(cursor, stages) {
-    if (!cursor) return [0];
-    const isPosition = ([stage, firstKey, secondKey, id]) =>
-        Number.isInteger(stage) && stages[stage] && Number.isFinite(firstKey) && Number.isFinite(secondKey) && isId(id);
-    return decodeCursor(cursor, isPosition);
-}
+const isPosition = ([stage, firstKey, secondKey, id]) => [stage, firstKey, secondKey].every(Number.isFinite) && isId(id);
 
 /** Yields batches of rows in the list's order, each row with the `position` from which a cursor would go on. */
 async function* candidates({ db, now }, query, origin) {
-    const stages = stagesFor(query.sort, query.q ? matchersFor(query.q, now) : [], origin);
     const filters = allOf([venueFilters(query, now), query.partySize && couldSeat(query)]);
     const isPlain = Object.keys(query).every((field) => PLAIN_FIELDS.includes(field));
+    const start = query.cursor ? decodeCursor(query.cursor, isPosition) : [0];
     const wanted = query.partySize ? Math.min(query.limit * 1.5, 100) : query.limit;
     let size = BATCH_SIZES.find((candidate) => candidate > wanted);
-    let [stage, ...after] = readCursor(query.cursor, stages);
 
-    while (stage < stages.length) {
-        const rows = await selectStage(db, stages[stage], { filters, after: after.length > 0 && after, size, isPlain });
-        for (const row of rows) row.position = [stage, row.firstKey, row.secondKey, row.id];
-        if (rows.length > 0) yield rows;
-        if (rows.length < size) {
-            [stage, after] = [stage + 1, []];
-        } else {
-            after = rows.at(-1).position.slice(1);
-            size = BATCH_SIZES.at(-1);
-        }
+    for await (const stage of stagesFor(db, query.sort, query.q ? matchersFor(query.q, now) : null, origin)) {
+        if (stage.number < start[0]) continue;
+        let after = query.cursor && stage.number === start[0] ? start.slice(1) : null;
+        do {
+            const rows = await selectStage(db, stage, { filters, after, size, isPlain });
+            for (const row of rows) row.position = [stage.number, row.firstKey, row.secondKey, row.id];
+            if (rows.length > 0) yield rows;
+            after = rows.length === size ? rows.at(-1).position.slice(1) : null;
+            if (after) size = BATCH_SIZES[BATCH_SIZES.indexOf(size) + 1] ?? size;
+        } while (after);
     }
 }
 

@@ -19,10 +19,10 @@ function whyMatched(matchers) {
  * The next `size` venues of a stage, from the position `after`. PostgreSQL 15 cannot break ties within a walk of a
  * distance index, so the walk takes all ties along and the outer query settles them.
  */
-export async function selectStage(db, { where, matchers, keys, lead }, { filters, after, size, isPlain }) {
+export async function selectStage(db, { where, matchers, keys, lead, hasText }, { filters, after, size, isPlain }) {
     const isAfter =
         after && sql`(${sql.join(keys)}, venues.id) > (${after[0]}::float8, ${after[1]}::float8, ${after[2]}::uuid)`;
-    const { rows } = await sql`${sql.raw(isPlain ? '' : PLAN_EACH_TIME)}
+    const { rows } = await sql`${sql.raw(isPlain && !hasText ? '' : PLAN_EACH_TIME)}
         select ${CARD}, ${whyMatched(matchers)} as match, first_key, second_key
         from (
             select venues.*, ${keys[0]} as first_key, ${keys[1]} as second_key
@@ -34,6 +34,19 @@ export async function selectStage(db, { where, matchers, keys, lead }, { filters
         order by first_key, second_key, id
         limit ${sql.lit(size)}`.execute(db);
     return rows;
+}
+
+/**
+ * Up to `most` `{number, id}` for the matchers from `first` on, in their order; later ones do not run once it has
+ * enough. Each is materialized so that it is planned without regard to the limit, and never run in parallel.
+ */
+export async function selectHits(db, matchers, first, most) {
+    const wanted = matchers.map(({ hits }, number) => ({ hits, number, name: sql.raw(`hits_${number}`) })).slice(first);
+    const tables = wanted.map(({ name, hits }) => sql`${name} as materialized (${hits})`);
+    const rows = wanted.map(({ name, number }) => sql`select ${sql.lit(number)} as number, id from ${name}`);
+    const query = sql`${sql.raw(first > 0 ? PLAN_EACH_TIME : '')}
+        with ${sql.join(tables)} ${sql.join(rows, sql` union all `)} limit ${sql.lit(most)}`;
+    return (await query.execute(db)).rows;
 }
 
 /** The areas that a city's live venues name. It hops through the index, one look-up for each area. */
