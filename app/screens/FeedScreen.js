@@ -11,7 +11,7 @@ import { space } from '../styles';
 
 const EVENING_HOUR = 17;
 
-const renderCard = ({ item }) => (item.type === 'place' ? <PlaceCard place={item} /> : <PostCard post={item} />);
+const renderCard = ({ item }) => (item.kind === 'place' ? <PlaceCard place={item} /> : <PostCard post={item} />);
 
 export default function FeedScreen({ navigation }) {
     const { city } = useCity();
@@ -33,7 +33,7 @@ export default function FeedScreen({ navigation }) {
                 key={city.id}
                 query={feed}
                 renderItem={renderCard}
-                getItemType={(item) => item.type}
+                getItemType={(item) => item.kind}
                 gap={space.lg}
                 empty={empty}
             />

@@ -2,6 +2,7 @@ import { boolean, number, object, string } from 'yup';
 import { cityId } from '../cities/index.js';
 import { CATEGORIES, DIETS } from '../constants.js';
 import { date, latitude, localTime, longitude, paging, text, time, wholeNumber } from '../fields.js';
+import { MAX_PARTY } from '../reservations/limits.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
@@ -61,7 +62,7 @@ export const venueSearchQuery = located({
     ...venueFilterFields,
     ...paging,
     sort: string().oneOf(SORTS).default('best'),
-    partySize: wholeNumber(1, 20),
+    partySize: wholeNumber(1, MAX_PARTY),
     date: date(),
     time: time(),
 }).test(allOrNone(['partySize', 'date', 'time']));

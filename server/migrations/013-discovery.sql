@@ -24,9 +24,7 @@ alter table venues
     add position cube not null generated always as (earth_point(lat, lng)) stored,
     -- The average with five more reviews of 3.5 stars, so that one five-star review does not beat a hundred at 4.8.
     add rating_rank float8 not null generated always as ((rating_sum + 17.5::float8) / (rating_count + 5)) stored,
-    add search_cuisines text not null default '',
-    -- The diets of its dishes, kept by the menus feature.
-    add if not exists menu_diets text[] not null default '{}';
+    add search_cuisines text not null default '';
 
 create index venues_near on venues using gist (city, category, position) where status = 'live';
 create index venues_near_in_area on venues using gist (city, area, position) where status = 'live';

@@ -31,7 +31,7 @@ export default function FeedCard({ card, tag, status, onPress, children }) {
                 <Badge title={tag} tone="overlay" style={styles.tag} />
             </Tappable>
             <View style={styles.save}>
-                <SaveButton targetType={card.type === 'place' ? 'venue' : 'post'} targetId={card.id} />
+                <SaveButton targetType={card.kind === 'place' ? 'venue' : 'post'} targetId={card.id} />
             </View>
         </Card>
     );

@@ -12,7 +12,7 @@ export default function PostCard({ post }) {
     }
 
     return (
-        <FeedCard card={post} tag={post.type === 'event' ? 'Event' : 'Offer'} onPress={handlePress}>
+        <FeedCard card={post} tag={post.kind === 'event' ? 'Event' : 'Offer'} onPress={handlePress}>
             <Text variant="name">{post.title}</Text>
         </FeedCard>
     );

@@ -1,3 +1,4 @@
+import { DAYS_AHEAD, MAX_PARTY } from '@city-plans/rules/reservations/limits.js';
 import { useState } from 'react';
 import Button from '../Button';
 import Sheet from '../Sheet';
@@ -18,11 +19,11 @@ function TableChoice({ table, onChange }) {
         <>
             <Stepper
                 label="Party"
-                max={20}
+                max={MAX_PARTY}
                 value={draft.partySize}
                 onChange={(partySize) => setDraft({ ...draft, partySize })}
             />
-            <MomentField value={draft} onChange={setDraft} daysAhead={60} />
+            <MomentField value={draft} onChange={setDraft} daysAhead={DAYS_AHEAD} />
             <Button title="Show free tables" onPress={() => onChange(draft)} />
             {table && <Button variant="link" title="Show all places" onPress={() => onChange(undefined)} />}
         </>

@@ -2,8 +2,8 @@ import { CATEGORIES } from '@city-plans/rules/constants.js';
 import { isId } from '@city-plans/rules/fields.js';
 import { decodeCursor, encodeCursor } from '../../db/paging.js';
 
-/** No more places and posts than this are lifted by friends, which bounds a cursor's length. */
-export const MOST_LIFTED = 400;
+// Bounds a cursor's length. Past this many cards with friends going, the earliest could come round again.
+const MOST_LIFTED = 400;
 
 const LATEST_MS = Date.UTC(3000, 0);
 

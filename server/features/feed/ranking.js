@@ -1,9 +1,9 @@
 import { CATEGORIES, DAY_MS } from '@city-plans/rules/constants.js';
 import { sql } from 'kysely';
 import { chordFrom, chordToKm } from '../search/nearness.js';
-import { isListedPost } from '../search/posts.js';
+import { postIsLive } from '../posts/card.js';
 
-export const FRESH_DAYS = 30;
+const FRESH_DAYS = 30;
 const NEWCOMER_REACH = 5;
 
 /*
@@ -25,26 +25,27 @@ const liveIn = (city) => sql`venues.status = 'live' and venues.city = ${city.id}
 
 /** A card for each row of `places`, and one for each of its posts. */
 const cardsOf = (places, now) => sql`
-    select 'place' as type, id, id as venue_id, category, chord, created_at as added_at from ${places} places
+    select 'place' as kind, id, id as venue_id, category, chord, created_at as added_at from ${places} places
     union all
     select posts.kind, posts.id, places.id, places.category, places.chord, posts.published_at
     from ${places} places, lateral (
-        select * from posts where posts.venue_id = places.id and ${isListedPost(now)} offset 0
+        select * from posts where posts.venue_id = places.id and ${postIsLive(now)} offset 0
     ) posts`;
 
 /**
  * 0.5·affinity + 0.3·proximity + 0.2·friends. Within a category only distance matters, so the best cards are among
  * the nearest places of each category, their posts, and whatever friends are going to.
  */
-export function rankByTaste({ city, origin, affinities, friendCounts, after, lifted, size, now }) {
+export function rankByTaste({ city, origin, affinities, going, after, lifted, size, now }) {
     const chord = chordFrom(origin);
     const position = positionSql(after);
+    const friendCounts = [...going.values()].map(({ count }) => count);
     const base = (distance) => sql`(0.5 * taste.affinity + 0.3 * ${proximity(distance)})`;
     return sql`
         with taste as (
             select * from unnest(${CATEGORIES}::text[], ${affinities}::float8[]) taste (category, affinity)
         ), friends as (
-            select * from unnest(${[...friendCounts.keys()]}::uuid[], ${[...friendCounts.values()]}::int[]) friends (id, going)
+            select * from unnest(${[...going.keys()]}::uuid[], ${friendCounts}::int[]) friends (id, going)
         ), nearest as (
             select near.* from taste, lateral (
                 select id, category, created_at, ${chord} as chord from venues
@@ -59,7 +60,7 @@ export function rankByTaste({ city, origin, affinities, friendCounts, after, lif
             select coalesce(posts.kind, 'place'), friends.id, venues.id, venues.category, ${chord},
                 coalesce(posts.published_at, venues.created_at)
             from friends
-            left join lateral (select * from posts where id = friends.id and ${isListedPost(now)} offset 0) posts on true
+            left join lateral (select * from posts where id = friends.id and ${postIsLive(now)} offset 0) posts on true
             join lateral (select * from venues where id = coalesce(posts.venue_id, friends.id) offset 0) venues
                 on ${liveIn(city)}
         ), scored as (
@@ -103,7 +104,7 @@ export function rankForNewcomer({ city, origin, asOf, after, size, now }) {
             order by score desc, chord, venue_id, id offset ${size - 1}
         )
         ${best(sql`
-            select type, id, venue_id, category, chord, added_at from near_page
+            select kind, id, venue_id, category, chord, added_at from near_page
             union all
             select * from (
                 select 'place', id, id, category, ${chord} as chord, created_at from venues
@@ -111,7 +112,7 @@ export function rankForNewcomer({ city, origin, asOf, after, size, now }) {
                 union all
                 select posts.kind, posts.id, venues.id, venues.category, ${chord}, posts.published_at
                 from posts join venues on venues.id = posts.venue_id
-                where ${liveIn(city)} and ${isListedPost(now)} and posts.published_at > (select added_at from bar)
+                where ${liveIn(city)} and ${postIsLive(now)} and posts.published_at > (select added_at from bar)
             ) newer
             where chord > (select max(chord) from nearest)`)}`;
 }

@@ -14,10 +14,10 @@ const LIKES = {
 };
 
 /** Why a card is in the feed: the most personal of the things that raised its score. */
-export function reasonFor({ category, chord, addedAt, type }, { friendCount, affinity, city, isLocated, now }) {
+export function reasonFor({ category, chord, addedAt, kind }, { friendCount, affinity, city, isLocated, now }) {
     if (friendCount > 0) return `${friendCount} ${friendCount === 1 ? 'friend' : 'friends'} going`;
     if (affinity >= FAVOURITE_SHARE) return `You like ${LIKES[category]}`;
-    if (type !== 'place' && now - addedAt < NEW_FOR_DAYS * DAY_MS) return 'Just announced';
+    if (kind !== 'place' && now - addedAt < NEW_FOR_DAYS * DAY_MS) return 'Just announced';
     if (chord < NEAR_KM) return isLocated ? 'Near you' : 'Near the centre';
     return now - addedAt < NEW_FOR_DAYS * DAY_MS ? 'Recently added' : `In ${city.name}`;
 }

@@ -1,11 +1,13 @@
 import { feedQuery } from '@city-plans/rules/search/schemas.js';
 import { anyone } from '../../http/access.js';
 import { array, extend, integer, number, page, person, string } from '../../http/shapes.js';
+import { postCard } from '../posts/card.js';
 import { venueCard } from '../venues/card.js';
 import { readFeed } from './service.js';
 
+// `kind` says which: a place has a venue card's fields, and an offer or event has a post card's.
 const feedCard = extend(venueCard, {
-    type: string,
+    ...postCard.properties,
     score: number,
     reason: string,
     friendsGoing: array(person),

@@ -1,6 +1,8 @@
 import { CATEGORIES, DAY_MS } from '@city-plans/rules/constants.js';
 import { later } from '../../clock.js';
 import { amongIds } from '../../db/sql.js';
+import { friendsGoing } from '../plans/service.js';
+import { selectPostCards, toPostCard } from '../posts/card.js';
 import { locate } from '../search/nearness.js';
 import { toVenueCard, VENUE_CARD_COLUMNS } from '../venues/card.js';
 import { nextFeedCursor, readFeedCursor } from './cursor.js';
@@ -34,35 +36,42 @@ async function placeCards({ db, now }, ids, origin) {
     return rows.map((row) => toVenueCard(row, now, origin));
 }
 
+async function postCards(ctx, ids, origin) {
+    if (ids.length === 0) return [];
+    const rows = await selectPostCards(ctx).where(amongIds('posts.id', ids)).execute();
+    return rows.map((row) => ({ ...toPostCard(row, ctx.now, origin), name: row.title, category: row.category }));
+}
+
+async function cardsById(ctx, ranked, origin) {
+    const idsOf = (isPlace) => ranked.filter(({ kind }) => (kind === 'place') === isPlace).map(({ id }) => id);
+    const cards = await Promise.all([placeCards(ctx, idsOf(true), origin), postCards(ctx, idsOf(false), origin)]);
+    return new Map(cards.flat().map((card) => [card.id, card]));
+}
+
 /** One page of place, offer and event cards, best first for `viewer`, who may be a guest. */
 export async function readFeed(ctx, viewer, query) {
     const { city, origin } = locate(query);
-    const state = query.cursor ? readFeedCursor(query.cursor) : await startFeed(ctx, viewer, origin);
-    const friendCounts = new Map();
+    const [state, going] = await Promise.all([
+        query.cursor ? readFeedCursor(query.cursor) : startFeed(ctx, viewer, origin),
+        friendsGoing(ctx, viewer?.id),
+    ]);
 
     const rank = state.affinities ? rankByTaste : rankForNewcomer;
-    const { rows } = await rank({ ...state, city, friendCounts, size: query.limit + 1, now: ctx.now }).execute(ctx.db);
+    const { rows } = await rank({ ...state, city, going, size: query.limit + 1, now: ctx.now }).execute(ctx.db);
     const ranked = rows.slice(0, query.limit);
+    const cards = await cardsById(ctx, ranked, state.origin);
 
-    const places = await placeCards(
-        ctx,
-        ranked.map(({ id }) => id),
-        state.origin,
-    );
-    const details = new Map(places.map((card) => [card.id, card]));
-    const items = ranked
-        .filter(({ id }) => details.has(id))
-        .map((card) => ({
-            ...details.get(card.id),
-            type: card.type,
-            score: card.score,
-            reason: reasonFor(card, {
-                friendCount: friendCounts.get(card.id),
-                affinity: state.affinities?.[CATEGORIES.indexOf(card.category)],
-                isLocated: query.lat !== undefined,
-                city,
-                now: ctx.now,
-            }),
-        }));
+    const items = ranked.map((row) => {
+        const { count: friendCount = 0, friends = [] } = going.get(row.id) ?? {};
+        const affinity = state.affinities?.[CATEGORIES.indexOf(row.category)];
+        return {
+            ...cards.get(row.id),
+            kind: row.kind,
+            score: row.score,
+            reason: reasonFor(row, { friendCount, affinity, city, isLocated: query.lat !== undefined, now: ctx.now }),
+            friendsGoing: friends,
+            friendsGoingCount: friendCount,
+        };
+    });
     return { items, nextCursor: rows.length > query.limit ? nextFeedCursor(state, ranked) : null };
 }

@@ -8,7 +8,7 @@ import { loadFloor, loadFloors } from './queries.js';
 import { cancelUntil } from './view.js';
 
 /** How far from the time asked for a table search still counts a free slot. */
-const SEARCH_REACH_MINUTES = 120;
+export const SEARCH_REACH_MINUTES = 120;
 const DAYS_A_LOOK = 7;
 
 export const todayAt = (venue, now) => toLocal(now, venue.zone).slice(0, 10);

@@ -1,7 +1,7 @@
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
 import { allOf } from './filters.js';
-import { isListedPost } from './posts.js';
+import { postIsLive } from '../posts/card.js';
 import { typoPatterns } from './typos.js';
 
 const MAX_WORDS = 12;
@@ -117,7 +117,7 @@ export function matchersFor(q, now) {
     const letters = foldText(q).replaceAll(' ', '');
     const isDish = (value) => startsWords(sql`(' ' || menu_items.search_text)`, words, value);
     const isEvent = (value) =>
-        sql`posts.kind = 'event' and ${isListedPost(now)} and ${startsWords(sql`(' ' || posts.search_title)`, words, value)}`;
+        sql`posts.kind = 'event' and ${postIsLive(now)} and ${startsWords(sql`(' ' || posts.search_title)`, words, value)}`;
     return [
         ...nameMatchers(letters, words),
         cuisineMatcher(words),

@@ -1,7 +1,9 @@
-import { venueSearchQuery } from '@city-plans/rules/search/schemas.js';
+import { eventSearchQuery, venueSearchQuery } from '@city-plans/rules/search/schemas.js';
 import { anyone } from '../../http/access.js';
 import { array, extend, object, page, string } from '../../http/shapes.js';
+import { postCard } from '../posts/card.js';
 import { venueCard } from '../venues/card.js';
+import { searchEvents } from './events.js';
 import { searchPlaces } from './places.js';
 
 const foundPlace = extend(venueCard, {
@@ -18,5 +20,14 @@ export default [
         query: venueSearchQuery,
         returns: page(foundPlace),
         handler: (ctx, { query }) => searchPlaces(ctx, query),
+    },
+    {
+        method: 'GET',
+        url: '/events',
+        summary: 'Events in a city: tonight, tomorrow, this weekend, on a date or all to come',
+        access: anyone,
+        query: eventSearchQuery,
+        returns: page(postCard),
+        handler: (ctx, { query }) => searchEvents(ctx, query),
     },
 ];
