@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import zlib from 'node:zlib';
-import { EXPO_CLI, EXPO_ENV, root, runNode } from './run.js';
+import { EXPO_CLI, EXPO_ENV, root, runNode, SHOW_ON_STDERR } from './run.js';
 import { stampOf } from './stamp.js';
 
 const app = path.join(root, 'app');
@@ -22,10 +22,8 @@ function compressFiles() {
 
 const stamp = stampOf('app/dist/.stamp', ['app', 'rules', 'package-lock.json']);
 if (!stamp.isFresh) {
-    // All progress goes to stderr: `npm pack` runs this, and scripts read the file name from its stdout.
     console.error('Building the web app…');
-    const stdio = ['ignore', process.stderr, process.stderr];
-    runNode([EXPO_CLI, 'export', '--platform', 'web'], { cwd: app, env: EXPO_ENV, stdio });
+    runNode([EXPO_CLI, 'export', '--platform', 'web'], { cwd: app, env: EXPO_ENV, stdio: SHOW_ON_STDERR });
     // expo-camera would fetch its QR decoder from a CDN; the app points it at this copy.
     fs.copyFileSync(resolve('zxing-wasm/reader/zxing_reader.wasm'), path.join(dist, 'zxing_reader.wasm'));
     compressFiles();

@@ -1,19 +1,17 @@
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { templateFolder } from '../server/testing/dataFolders.js';
-import { root, runNode } from './run.js';
+import { startCluster } from '../server/testing/postgresCluster.js';
+import { root } from './run.js';
 
-// Runs every *.test.js under the folders given. Node 20's runner takes no file patterns.
+// Runs every *.test.js under the folders given, since Node 20's runner takes no file patterns. With --postgres the
+// tests use the server in TEST_DATABASE_URL, or a throwaway one.
 const { values, positionals: folders } = parseArgs({
     allowPositionals: true,
     options: { postgres: { type: 'boolean' }, concurrency: { type: 'string' } },
 });
-
-if (values.postgres && !process.env.TEST_DATABASE_URL) {
-    console.error('Set TEST_DATABASE_URL to a PostgreSQL server on which the tests may create databases.');
-    process.exit(1);
-}
 
 const files = folders.flatMap((folder) =>
     fs
@@ -23,9 +21,16 @@ const files = folders.flatMap((folder) =>
 );
 
 // Made here, so that test files running side by side do not each make their own.
-if (!values.postgres) for (const demoCity of [false, true]) await templateFolder(demoCity);
+for (const demoCity of [false, true]) await templateFolder(demoCity);
+
+const cluster = values.postgres && !process.env.TEST_DATABASE_URL ? await startCluster() : null;
+const TEST_DATABASE_URL = values.postgres ? (cluster?.url ?? process.env.TEST_DATABASE_URL) : '';
 
 const concurrency = values.concurrency ? [`--test-concurrency=${values.concurrency}`] : [];
-runNode(['--test', '--test-reporter=spec', ...concurrency, ...files.sort()], {
-    env: values.postgres ? {} : { TEST_DATABASE_URL: '' },
+const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...concurrency, ...files.sort()], {
+    cwd: root,
+    stdio: 'inherit',
+    env: { ...process.env, TEST_DATABASE_URL },
 });
+await cluster?.discard();
+process.exitCode = status ?? 1;

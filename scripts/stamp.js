@@ -21,5 +21,3 @@ export function stampOf(name, sources) {
         save: () => fs.writeFileSync(file, current),
     };
 }
-
-export const installStamp = () => stampOf('node_modules/.city-plans-stamp', ['package-lock.json']);

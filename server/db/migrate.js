@@ -24,3 +24,8 @@ export async function migrate(db, target = migrationNames().at(-1)) {
     }
     if (error) throw error;
 }
+
+export async function schemaVersionOf(db) {
+    const { rows } = await sql`select max(name) as name from kysely_migration`.execute(db);
+    return rows[0].name;
+}

@@ -8,8 +8,8 @@ import { apiFixtures } from './fixtures.js';
 const CLI = fileURLToPath(new URL('../cli/index.js', import.meta.url));
 
 /** Starts a `city-plans` command with only the settings in `env`. `ended` gives its exit code. */
-export function spawnCli(args, env, nodeOptions = []) {
-    const child = spawn(process.execPath, [...nodeOptions, CLI, ...args], {
+export function spawnCli(args, env, { nodeOptions = [], cli = CLI } = {}) {
+    const child = spawn(process.execPath, [...nodeOptions, cli, ...args], {
         cwd: env.DATA_DIR,
         env: { PATH: process.env.PATH, PORT: '0', ...env },
     });
@@ -48,8 +48,8 @@ export function overHttp(address, connections = 64) {
  * The server as its own process, on the data that `env` names (see `throwawayData`). It has the fixtures of the
  * in-process test server, `as(person)` to call it as someone who signed in elsewhere, and `stop(signal)`.
  */
-export async function startServerProcess(env, { args = ['demo', '--empty'], nodeOptions } = {}) {
-    const command = spawnCli(args, env, nodeOptions);
+export async function startServerProcess(env, { args = ['demo', '--empty'], ...how } = {}) {
+    const command = spawnCli(args, env, how);
     const url = await new Promise((resolve, reject) => {
         command.child.stdout.on('data', () => {
             const address = /running at (\S+)\n/.exec(command.output)?.[1];
