@@ -7,7 +7,7 @@ import { openSocket } from '../services/socket';
 const STALE_AFTER = {
     reservation: [['reservations'], ['slots']],
     ticket: [['tickets']],
-    follow: [['follows'], ['me']],
+    follow: [['follows'], ['me'], ['people'], ['plans']],
     notice: [['notices'], ['me']],
 };
 

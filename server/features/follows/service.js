@@ -77,7 +77,7 @@ export function follow(outer, user, followeeId) {
             .execute();
         await publish(ctx, [followeeId], followee.isPrivate ? 'follow.requested' : 'follow.updated', pair);
         if (followee.isPrivate) {
-            const link = { screen: 'Follows', params: { list: 'requests' } };
+            const link = { screen: 'Follows', params: { list: 'requests' }, about: user.id };
             await notify(ctx, followeeId, 'Follow request', `${user.displayName} would like to follow you.`, link);
         }
         return { status };
@@ -100,7 +100,7 @@ export const approveRequest = (outer, user, followerId) =>
     inTransaction(outer, async (ctx) => {
         const pair = { followerId, followeeId: user.id };
         const [approvedId] = await activateRequests(ctx, pair);
-        const link = { screen: 'User', params: { id: user.id } };
+        const link = { screen: 'User', params: { id: user.id }, about: user.id };
         await notify(ctx, approvedId, 'Request approved', `You now follow ${user.displayName}.`, link);
         const standing = await ctx.db.selectFrom('follows').select('status').where(matching(pair)).executeTakeFirst();
         if (!standing) throw notFound('request');

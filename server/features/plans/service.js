@@ -3,12 +3,13 @@ import { selectPage } from '../../db/paging.js';
 import { amongIds } from '../../db/sql.js';
 import { extend, person, string } from '../../http/shapes.js';
 import { PERSON_COLUMNS, personJson } from '../people/person.js';
+import { postIsLive } from '../posts/card.js';
 import { isFriend, maySeePlans } from '../privacy/rule.js';
-import { isRunning, requireTarget, TARGET_COLUMNS, targetCard, toTargetCard } from './targets.js';
+import { requireTarget, TARGET_COLUMNS, targetCard, toTargetCard } from './targets.js';
 
 const AVATARS_ON_A_CARD = 3;
 
-export const plan = extend(targetCard, { id: string, date: string, person });
+export const plan = extend(targetCard, { date: string, person });
 
 /** The marks that still lie ahead, joined to their `posts`. */
 export const upcomingGoings = ({ db, now }) =>
@@ -16,7 +17,7 @@ export const upcomingGoings = ({ db, now }) =>
         .selectFrom('goings')
         .leftJoin('posts', 'posts.id', 'goings.postId')
         .where(sql`(goings.ends_at is null or goings.ends_at > ${now})`)
-        .where(sql`(goings.post_id is null or ${isRunning(now)})`);
+        .where(sql`(goings.post_id is null or ${postIsLive(now)})`);
 
 /**
  * The viewer's friends with upcoming plans: a Map of target id to `{count, friends}`, with a few of them for avatars.

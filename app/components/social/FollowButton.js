@@ -1,0 +1,19 @@
+import RelationButton from './RelationButton';
+
+const STATES = {
+    none: () => ({ title: 'Follow', change: 'follow', variant: 'primary' }),
+    pending: () => ({
+        title: 'Requested',
+        change: 'unfollow',
+        question: { title: 'Withdraw your request?', confirmLabel: 'Withdraw' },
+    }),
+    active: ({ displayName }) => ({
+        title: 'Following',
+        change: 'unfollow',
+        question: { title: `Stop following ${displayName}?`, confirmLabel: 'Unfollow' },
+    }),
+};
+
+export default function FollowButton({ person, ...props }) {
+    return <RelationButton person={person} {...STATES[person.followStatus ?? 'none'](person)} {...props} />;
+}
