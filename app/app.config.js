@@ -51,5 +51,10 @@ module.exports = {
             },
         ],
     ],
-    extra: { hasGoogleMapsOnIos: Boolean(process.env.GOOGLE_MAPS_IOS_KEY) },
+    extra: {
+        hasGoogleMaps: {
+            ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+            android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+        },
+    },
 };

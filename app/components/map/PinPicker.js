@@ -1,4 +1,102 @@
-/** Props: city, value, onChange. */
-export default function PinPicker() {
-    return null;
+import { findCity } from '@city-plans/rules/cities/index.js';
+import { distanceKm } from '@city-plans/rules/geo.js';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMapView } from '../../hooks/useMap';
+import { findPosition } from '../../services/location';
+import { colors, layout, radii } from '../../styles';
+import FieldFrame from '../FieldFrame';
+import Text from '../Text';
+import AddressSearch from './AddressSearch';
+import LocationHelp from './LocationHelp';
+import MapButtons from './MapButtons';
+import MapCanvas from './MapCanvas';
+import Pin, { MARKER_SIZE } from './Pin';
+
+const DISTRICT_SPAN = 0.03;
+const STREET_SPAN = 0.006;
+const SAME_SPOT_KM = 0.002;
+
+const isSameSpot = (a, b) => distanceKm(a, b) < SAME_SPOT_KM;
+const round = (degrees) => Number(degrees.toFixed(6));
+
+/** Chooses a position by moving the map under a fixed pin. `city` is a city or its id; `value` is null until moved. */
+export default function PinPicker({ city: given, label, error, ...props }) {
+    const city = findCity(given?.id ?? given);
+    if (!city) return null;
+    return (
+        <FieldFrame label={label} error={error} hint="Drag the map, or tap it, until the pin is on the entrance.">
+            <CityPinPicker key={city.id} city={city} {...props} />
+        </FieldFrame>
+    );
 }
+
+function CityPinPicker({ city, value, onChange, category }) {
+    const isSet = value?.lat != null;
+    const { lat, lng } = isSet ? value : city;
+    const map = useMapView({ lat, lng, span: isSet ? STREET_SPAN : DISTRICT_SPAN });
+    const { camera, moveTo } = map;
+    const [locationStatus, setLocationStatus] = useState(null);
+    const agreed = useRef({ lat, lng });
+
+    // The form can move the pin too, as when it is reset.
+    useEffect(() => {
+        if (isSameSpot(agreed.current, { lat, lng })) return;
+        agreed.current = { lat, lng };
+        moveTo({ lat, lng, span: STREET_SPAN });
+    }, [lat, lng, moveTo]);
+
+    function choose(spot) {
+        agreed.current = { lat: round(spot.lat), lng: round(spot.lng) };
+        onChange(agreed.current);
+    }
+
+    function goTo(spot, span = STREET_SPAN) {
+        choose(spot);
+        moveTo({ ...agreed.current, span });
+    }
+
+    function handleSettle(next) {
+        map.canvas.onSettle(next);
+        if (!isSameSpot(agreed.current, next)) choose(next);
+    }
+
+    async function handleLocate() {
+        const { status, position } = await findPosition({ ask: true });
+        setLocationStatus(status);
+        if (position) goTo(position);
+    }
+
+    return (
+        <>
+            <AddressSearch city={city} onPick={goTo} />
+            <View onLayout={map.onLayout} style={styles.frame}>
+                {map.size && (
+                    <MapCanvas
+                        {...map.canvas}
+                        city={city}
+                        onSettle={handleSettle}
+                        onPress={(spot) => goTo(spot, camera.span)}
+                    />
+                )}
+                <View style={[StyleSheet.absoluteFill, layout.center, styles.pin]}>
+                    <Pin category={category} isChosen />
+                </View>
+                <MapButtons onZoom={map.zoomBy} onLocate={handleLocate} />
+            </View>
+            {isSet && <Text variant="caption" aria-live="polite">{`Pin at ${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>}
+            <LocationHelp status={locationStatus} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: {
+        height: 260,
+        overflow: 'hidden',
+        borderRadius: radii.panel,
+        borderWidth: 1,
+        borderColor: colors.chipBorder,
+    },
+    pin: { paddingBottom: MARKER_SIZE, pointerEvents: 'none' },
+});

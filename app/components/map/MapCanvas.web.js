@@ -1,0 +1,2 @@
+// Importing react-native-maps blanks the web app.
+export { default } from './PlainMap';

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { PLAN_EACH_TIME } from '../../db/pool.js';
+import { allOf } from '../search/filters.js';
+import { longitudeRanges } from './clustering.js';
+
+const PLAN = sql.raw(PLAN_EACH_TIME);
+const ADDRESSES_WEIGHED = 100;
+
+// Plain comparisons, unlike the search's nearness index, can be answered from `venues_on_map` alone.
+export function inBox(box) {
+    const longitudes = longitudeRanges(box).map(([west, east]) => sql`lng between ${west} and ${east}`);
+    return sql`lat between ${box.south} and ${box.north} and (${sql.join(longitudes, sql` or `)})`;
+}
+
+export const hasFixedHoursOpenAt = (weekMinute) => sql`fixed_open_minutes @> ${weekMinute}::int`;
+
+const cellOf = ({ perLng, perLat }) => sql`floor(lng * ${perLng})::int as column, floor(lat * ${perLat})::int as row`;
+
+export async function tallyCells(db, grid, conditions) {
+    const { rows } = await sql`${PLAN}
+        select ${cellOf(grid)}, count(*) as count, sum(lat) as lat_sum, sum(lng) as lng_sum
+        from venues where ${allOf(conditions)} group by 1, 2`.execute(db);
+    return rows;
+}
+
+/** Venues whose hours vary from week to week, each as a tally of one, with what it takes to tell if it is open. */
+export async function tallyVaryingHours(db, grid, conditions) {
+    const { rows } = await sql`${PLAN}
+        select ${cellOf(grid)}, 1 as count, lat as lat_sum, lng as lng_sum, schedule, zone
+        from venues where fixed_open_minutes is null and ${allOf(conditions)}`.execute(db);
+    return rows;
+}
+
+export async function selectPinsAt(db, points, filters) {
+    const [lats, lngs] = ['lat', 'lng'].map((axis) => points.map((point) => point[axis]));
+    const { rows } = await sql`${PLAN}
+        select id, name, category, lat, lng, schedule, zone from venues
+        where lat = any(${lats}::float8[]) and lng = any(${lngs}::float8[]) and ${filters}`.execute(db);
+    return rows;
+}
+
+export async function foldAddress(db, text) {
+    const { rows } = await sql`select trim(fold_address(${text})) as folded`.execute(db);
+    return rows[0].folded;
+}
+
+/** Addresses with a word that starts with each of `words`, which are folded and so hold no wildcards. */
+export async function selectAddresses(db, words, filters, limit) {
+    const matches = words.map((word) => sql`search_address like ${`% ${word}%`}`);
+    const { rows } = await sql`${PLAN}
+        select label, city, area, lat, lng from (
+            select distinct on (search_address, city) address as label, search_address, city, area, lat, lng
+            from (select * from venues where ${allOf([filters, ...matches])} limit ${sql.lit(ADDRESSES_WEIGHED)}) venues
+        ) addresses
+        order by similarity(search_address, ${words.join(' ')}) desc, label limit ${limit}`.execute(db);
+    return rows;
+}
