@@ -45,7 +45,7 @@ function PinEditor({ venue }) {
     return (
         <Screen title="Place your pin" subtitle={isNew ? 'Step 2 of 2' : venue.name} footer={footer}>
             <Text color="secondary">Put the pin on the entrance at {venue.address}. Directions will lead there.</Text>
-            <PinPicker city={findCity(venue.city)} value={pin} onChange={setPin} />
+            <PinPicker city={findCity(venue.city)} category={venue.category} value={pin} onChange={setPin} />
         </Screen>
     );
 }

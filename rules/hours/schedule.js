@@ -31,6 +31,9 @@ import {
  * it began, so a close may pass 1440. A third number marks an open end: the venue may stay open until then.
  */
 
+/** "18:00+" names no closing time. This much of it counts as open, and the rest of the night as unknown. */
+export const OPEN_END_SURE_MINUTES = 60;
+
 const NO_OPENINGS = [];
 
 /** A day's ['HH:mm', 'HH:mm'] pairs as openings. A close at or before its open is on the next day. */

@@ -1,5 +1,5 @@
 import { dayAndMonth, shortWeekday } from './label.js';
-import { dayPlanOn, kitchenOpeningsOn } from './schedule.js';
+import { dayPlanOn, kitchenOpeningsOn, OPEN_END_SURE_MINUTES } from './schedule.js';
 import { addDays, DAY_MINUTES, mergeRanges, timeOf, WEEKDAY_NAMES, weekdayOf } from './wallClock.js';
 
 const FLAGS = { special: 'special hours', holiday: 'public holiday', closure: 'temporarily' };
@@ -11,10 +11,11 @@ export function describeOpenings(openings, formatTime = (time) => time) {
     const [[first, last]] = mergeRanges(openings);
     if (first === 0 && last >= DAY_MINUTES) return ['Open 24 hours'];
 
-    return openings.map(([open, close, latest]) => {
+    return openings.map(([open, close, latest], index) => {
         const opens = formatTime(timeOf(open));
         if (!latest) return `${opens}–${formatTime(timeOf(close))}`;
-        return close - open > 60 ? `${opens}–${formatTime(timeOf(close))} or later` : `From ${opens}`;
+        if (close - open > OPEN_END_SURE_MINUTES) return `${opens}–${formatTime(timeOf(close))} or later`;
+        return `${index === 0 ? 'From' : 'from'} ${opens}`;
     });
 }
 

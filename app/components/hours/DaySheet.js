@@ -1,22 +1,11 @@
 import { hoursForDays } from '@city-plans/rules/hours/schemas.js';
 import { WEEKDAY_NAMES, WEEKDAYS } from '@city-plans/rules/hours/wallClock.js';
-import { View } from 'react-native';
-import { layout } from '../../styles';
-import Button from '../Button';
-import ChoiceField from '../ChoiceField';
 import Form from '../Form';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import SubmitButton from '../SubmitButton';
 import OpeningsField, { FIRST_OPENING } from './OpeningsField';
-
-const DAY_OPTIONS = WEEKDAYS.map((value, index) => ({ value, label: WEEKDAY_NAMES[index].slice(0, 3) }));
-
-const DAY_GROUPS = [
-    { title: 'Every day', days: WEEKDAYS },
-    { title: 'Mon – Fri', days: WEEKDAYS.slice(0, 5) },
-    { title: 'Sat – Sun', days: WEEKDAYS.slice(5) },
-];
+import WeekdaysField from './WeekdaysField';
 
 /** Edits one day of a week of `hours`, and copies it to any other days that are ticked. */
 export default function DaySheet({ hours, day, onChange, onClose }) {
@@ -32,28 +21,10 @@ export default function DaySheet({ hours, day, onChange, onClose }) {
     return (
         <Sheet title={WEEKDAY_NAMES[WEEKDAYS.indexOf(day)]} onClose={onClose}>
             <Form initialValues={{ days: [day], pairs }} schema={hoursForDays} onSubmit={handleSubmit}>
-                {({ setFieldValue, errors }) => (
+                {({ errors }) => (
                     <>
                         <FormField name="pairs" as={OpeningsField} error={errors.pairs} />
-                        <View>
-                            <FormField
-                                name="days"
-                                as={ChoiceField}
-                                label="Use these hours on"
-                                options={DAY_OPTIONS}
-                                multiple
-                            />
-                            <View style={layout.wrap}>
-                                {DAY_GROUPS.map(({ title, days }) => (
-                                    <Button
-                                        key={title}
-                                        title={title}
-                                        variant="link"
-                                        onPress={() => setFieldValue('days', days)}
-                                    />
-                                ))}
-                            </View>
-                        </View>
+                        <FormField name="days" as={WeekdaysField} label="Use these hours on" />
                         <SubmitButton title="Done" />
                     </>
                 )}

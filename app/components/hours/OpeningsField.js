@@ -72,19 +72,16 @@ export default function OpeningsField({ value, onChange, error }) {
 }
 
 function Opening({ pair: [opens, closes], suffix, onChange, onRemove }) {
-    const field = { hideLabel: true, style: layout.fill };
+    const field = { hideLabel: true, style: styles.time };
     return (
         <View style={layout.tight}>
-            <View style={layout.row}>
+            <View style={[layout.wrap, styles.opening]}>
                 <TimeField
                     {...field}
                     label={`Opens${suffix}`}
                     value={opens}
                     onChange={(time) => onChange([time, closes])}
                 />
-                <Text color="secondary" aria-hidden>
-                    –
-                </Text>
                 <TimeField
                     {...field}
                     label={`Closes${suffix}`}
@@ -107,5 +104,8 @@ function Opening({ pair: [opens, closes], suffix, onChange, onRemove }) {
 }
 
 const styles = StyleSheet.create({
+    // Wide enough for AM and PM. On a small phone the remove button drops to the next line instead.
+    time: { flexGrow: 1, flexBasis: 136 },
+    opening: { justifyContent: 'flex-end', rowGap: 0 },
     add: { alignSelf: 'flex-start' },
 });

@@ -37,6 +37,7 @@ export default function UsualHoursForm({ venue, children }) {
                         <Note tone="warning">With no hours, guests see "Hours unknown" and cannot reserve.</Note>
                     )}
                     <WeekField name="hours" label="Usual week" />
+                    {children}
                     {values.hours && (
                         <SwitchRow
                             label="The kitchen has its own hours"
@@ -48,7 +49,6 @@ export default function UsualHoursForm({ venue, children }) {
                         />
                     )}
                     {values.kitchenHours && <WeekField name="kitchenHours" label="Kitchen" />}
-                    {children}
                     {values.hours && (
                         <Button
                             title="We have no regular hours"

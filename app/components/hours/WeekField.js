@@ -45,7 +45,9 @@ function DayRow({ name, pairs, error, divider, onPress }) {
     return (
         <Tappable onPress={onPress} style={[styles.day, divider && layout.divider]}>
             <View style={layout.row}>
-                <Text bold>{name}</Text>
+                <Text bold style={styles.name}>
+                    {name}
+                </Text>
                 <View style={styles.times}>
                     {times.map((time) => (
                         <Text key={time} color={pairs?.length > 0 ? 'text' : 'secondary'}>
@@ -67,5 +69,6 @@ function DayRow({ name, pairs, error, divider, onPress }) {
 const styles = StyleSheet.create({
     week: { paddingHorizontal: space.lg, gap: 0 },
     day: { minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.md, gap: space.xs },
+    name: { minWidth: 84 },
     times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
 });

@@ -49,13 +49,8 @@ function DayRow({ name, times, kitchen, flag, note, isToday, nameWidth }) {
                 {name}
             </Text>
             <View style={layout.fill}>
-                {/* One Text for each opening, so that a line breaks between two and never inside one. */}
                 <View style={styles.times}>
-                    {times.map((time, index) => (
-                        <Text key={time} variant="meta" color="text" bold={isToday} style={layout.shrink}>
-                            {index < times.length - 1 ? `${time}, ` : time}
-                        </Text>
-                    ))}
+                    <Times times={times} variant="meta" color="text" bold={isToday} />
                     {flag && (
                         <Text variant="meta">
                             {' · '}
@@ -65,11 +60,25 @@ function DayRow({ name, times, kitchen, flag, note, isToday, nameWidth }) {
                         </Text>
                     )}
                 </View>
-                {kitchen && <Text variant="caption">Kitchen {kitchen.join(', ').replace('Closed', 'closed')}</Text>}
+                {kitchen && (
+                    <View style={styles.times}>
+                        <Text variant="caption">Kitchen </Text>
+                        <Times times={kitchen.map((time) => time.replace('Closed', 'closed'))} variant="caption" />
+                    </View>
+                )}
                 {note ? <Text variant="caption">{note}</Text> : null}
             </View>
         </View>
     );
+}
+
+/** One Text for each opening, so that a line breaks between two and never inside one. */
+function Times({ times, ...look }) {
+    return times.map((time, index) => (
+        <Text key={time} style={layout.shrink} {...look}>
+            {index < times.length - 1 ? `${time}, ` : time}
+        </Text>
+    ));
 }
 
 const styles = StyleSheet.create({

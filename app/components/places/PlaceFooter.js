@@ -38,7 +38,7 @@ function ClaimInvitation({ place }) {
         ? { title: 'Your claim is being checked', subtitle: "We'll tell you once it has been decided." }
         : {
               title: 'Is this your place?',
-              subtitle: 'Claim it for free to keep it up to date and take bookings.',
+              subtitle: 'Claim it for free to update this page and take bookings.',
               onPress: () => gate(() => setClaiming(true)),
           };
 

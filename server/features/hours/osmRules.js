@@ -1,3 +1,4 @@
+import { OPEN_END_SURE_MINUTES } from '@city-plans/rules/hours/schedule.js';
 import { DAY_MINUTES, mergeRanges, minuteOf } from '@city-plans/rules/hours/wallClock.js';
 import OpeningHours from 'opening_hours';
 
@@ -5,8 +6,6 @@ const OSM_WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const PLAIN_DAYS = /^(PH|[A-Z][a-z](-[A-Z][a-z])?)(,(PH|[A-Z][a-z](-[A-Z][a-z])?))*$/;
 const TIME_RANGE = /^(\d\d:\d\d)(?:-(\d\d:\d\d))?(\+)?$/;
 
-// "18:00+" names no closing time. Its first hour counts as open, and the rest of the night as unknown.
-const OPEN_END_SURE_MINUTES = 60;
 const OPEN_END_LATEST = DAY_MINUTES + 6 * 60;
 
 // The parser refuses "PH" without a country that it has holidays for. Which one makes no difference to the syntax.
