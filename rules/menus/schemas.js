@@ -1,7 +1,7 @@
 import { array, boolean, object, string } from 'yup';
 import { DIETS } from '../constants.js';
 import { id, optionalText, text, wholeNumber } from '../fields.js';
-import { MAX_PRICE_MINOR } from '../money.js';
+import { MAX_PRICE_MINOR, moneyToText, parseMoney } from '../money.js';
 import { ALLERGENS, COLUMN_ROLE_LABELS, MENU_LIMITS } from './constants.js';
 
 const HTTPS_LINK = /^https:\/\/[^\s/@?#\\.]+(\.[^\s/@?#\\.]+)+([/?#]\S*)?$/i;
@@ -13,7 +13,7 @@ export const menuTitle = object({ name: text(1, MENU_LIMITS.title).required().la
 
 export const newOrder = object({ ids: array(id().required()).max(MENU_LIMITS.items).required() });
 
-export const itemPrice = object({
+const itemPrice = object({
     label: optionalText(MENU_LIMITS.priceLabel).default(null).label('Size'),
     priceMinor: wholeNumber(0, MAX_PRICE_MINOR).required().label('Price'),
 });
@@ -28,6 +28,16 @@ export const menuItem = object({
     allergens: someOf(ALLERGENS).nullable().default(null),
     soldOut: boolean().default(false),
 });
+
+/** The same item as it is typed: a price is text, and may be left blank unless it has a size. */
+export function menuItemForm(currency) {
+    const price = string()
+        .trim()
+        .test('amount', `Enter an amount such as ${moneyToText(1250, currency)}.`, (typed, { parent }) =>
+            typed ? parseMoney(typed, currency) !== null : !parent.label,
+        );
+    return menuItem.shape({ prices: array(itemPrice.pick(['label']).shape({ price })) });
+}
 
 /** `sectionId` moves the item within its menu. */
 export const editedMenuItem = menuItem.shape({ sectionId: id() });

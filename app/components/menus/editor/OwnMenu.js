@@ -1,0 +1,17 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMenus } from '../../../hooks/useMenus';
+import EmptyState from '../../EmptyState';
+import QueryState from '../../QueryState';
+import Screen from '../../Screen';
+
+/** Renders `children(menu)` once the menu that a route names has loaded; until then, a screen that says why not. */
+export default function OwnMenu({ venueId, menuId, children }) {
+    const query = useMenus(venueId);
+    const menu = query.data?.items.find(({ id }) => id === menuId);
+    if (menu) return children(menu);
+    return (
+        <Screen title="Menu">
+            <QueryState query={query}>{() => <EmptyState icon={SearchX} title="This menu was deleted" />}</QueryState>
+        </Screen>
+    );
+}

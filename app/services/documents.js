@@ -1,0 +1,11 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+/** Lets the person choose one file of these MIME types, or of any. Resolves with its asset, or null if they cancel. */
+export async function pickDocument(type) {
+    const { assets } = await getDocumentAsync({ type, base64: false });
+    return assets?.[0] ?? null;
+}
+
+/** A picked file as a form takes it: a browser has the File itself, and a phone sends from its address. */
+export const formFile = ({ file, uri, mimeType }) =>
+    file ?? { uri, name: 'upload', type: mimeType ?? 'application/octet-stream' };
