@@ -24,11 +24,15 @@ test('allowing location opens the nearest city', async () => {
     Location.getCurrentPositionAsync.mockResolvedValueOnce({ coords: { latitude: 41.39, longitude: 2.17 } });
     await openApp({ city: null });
     await press('Use my location');
-    await screen.findByRole('tab', { name: 'Feed' });
+    await screen.findByLabelText('Barcelona, change city');
 });
 
 test('only someone with a venue has the Business tab', async () => {
     await openApp({ as: await signUp(), tab: 'Profile' });
     await screen.findByRole('tab', { name: 'Profile' });
     expect(screen.queryByRole('tab', { name: 'Business' })).toBeNull();
+
+    await closeApp();
+    await openApp({ as: await signIn('owner'), tab: 'Profile' });
+    await screen.findByRole('tab', { name: 'Business' });
 });
