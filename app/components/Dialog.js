@@ -10,6 +10,7 @@ export default function Dialog() {
     const dialog = useCurrentDialog();
     if (!dialog) return null;
     const { title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', destructive, answer } = dialog;
+    const { choices = [{ label: confirmLabel, value: true, variant: destructive ? 'danger' : 'primary' }] } = dialog;
 
     return (
         <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
@@ -19,12 +20,9 @@ export default function Dialog() {
                         {title}
                     </Text>
                     {message ? <Text color="secondary">{message}</Text> : null}
-                    <Button
-                        title={confirmLabel}
-                        variant={destructive ? 'danger' : 'primary'}
-                        onPress={() => answer(true)}
-                        style={styles.first}
-                    />
+                    {choices.map(({ label, value, variant }) => (
+                        <Button key={label} title={label} variant={variant} onPress={() => answer(value)} />
+                    ))}
                     {cancelLabel && <Button title={cancelLabel} variant="secondary" onPress={() => answer(false)} />}
                 </Card>
             </ScrollView>
@@ -36,5 +34,4 @@ const styles = StyleSheet.create({
     scrim: { backgroundColor: colors.scrim },
     centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
     card: { width: '100%', maxWidth: 360, padding: space.xl },
-    first: { marginTop: space.sm },
 });

@@ -11,9 +11,9 @@ export function DialogProvider({ children }) {
             new Promise((resolve) => {
                 const dialog = {
                     ...question,
-                    answer(isConfirmed) {
+                    answer(value) {
                         setQueue((waiting) => waiting.filter((other) => other !== dialog));
-                        resolve(isConfirmed);
+                        resolve(value);
                     },
                 };
                 setQueue((waiting) => [...waiting, dialog]);
@@ -28,6 +28,9 @@ export function DialogProvider({ children }) {
     );
 }
 
-/** Returns `confirm({title, message, confirmLabel, cancelLabel, destructive})`, which resolves with the answer. */
+/**
+ * Returns `confirm({title, message, confirmLabel, cancelLabel, destructive})`, which resolves with true or false.
+ * `choices: [{label, value, variant}]` replace the confirming button, and resolve with their value.
+ */
 export const useConfirm = () => useContext(ConfirmContext);
 export const useCurrentDialog = () => useContext(CurrentContext);

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDoorSync } from '../hooks/useDoorSync';
 import { useNoticeBanners } from '../hooks/useNotices';
 import { useRealtime } from '../hooks/useRealtime';
 import { navigationRef } from '../services/navigation';
@@ -21,6 +22,7 @@ const withLayers = ({ route, children }) => <ScreenLayers canGoBack={route.name 
 function LiveUpdates() {
     useRealtime();
     useNoticeBanners();
+    useDoorSync();
     return null;
 }
 

@@ -4,7 +4,8 @@ import Text from '../components/Text';
 import { haptics } from '../services/haptics';
 import { colors, glows, layout, radii, sizes, space } from '../styles';
 
-export default function TabBar({ state, descriptors, navigation, insets }) {
+/** The `hidden` tab is still a route, so that a link to it works before the account has loaded. */
+export default function TabBar({ state, descriptors, navigation, insets, hidden }) {
     function handlePress(route) {
         haptics.light();
         const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -12,10 +13,14 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     }
 
     return (
-        <View role="tablist" style={[layout.bottomBar, styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+        <View
+            role="tablist"
+            style={[layout.bottomBar, styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
+        >
             {state.routes.map((route, index) => {
                 const { tabBarIcon: Icon } = descriptors[route.key].options;
                 const selected = index === state.index;
+                if (route.name === hidden && !selected) return null;
                 return (
                     <Tappable
                         key={route.key}

@@ -26,7 +26,7 @@ export const TABS = [
     { name: 'Map', path: 'app/map', component: MapScreen, icon: MapIcon },
     { name: 'Tickets', path: 'app/tickets', component: TicketsScreen, icon: Ticket },
     { name: 'Profile', path: 'app/profile', component: ProfileScreen, icon: User },
-    { name: 'Business', path: 'app/business', component: BusinessScreen, icon: Store, needsVenue: true },
+    { name: 'Business', path: 'app/business', component: BusinessScreen, icon: Store },
 ];
 
 const OPTIONS = {
@@ -45,9 +45,9 @@ export default function Tabs() {
         <Tab.Navigator
             screenOptions={OPTIONS}
             screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-            tabBar={(props) => <TabBar {...props} />}
+            tabBar={(props) => <TabBar {...props} hidden={user?.venues?.length > 0 ? null : 'Business'} />}
         >
-            {TABS.filter((tab) => !tab.needsVenue || user?.venues?.length > 0).map(({ name, component, icon }) => (
+            {TABS.map(({ name, component, icon }) => (
                 <Tab.Screen key={name} name={name} component={component} options={{ tabBarIcon: icon }} />
             ))}
         </Tab.Navigator>

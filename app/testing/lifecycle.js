@@ -6,11 +6,16 @@ import { closeApp } from './phone';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Replies from a real server arrive when they like, so React's warning about updates outside act() says nothing.
-const { error } = console;
-jest.spyOn(console, 'error').mockImplementation((message, ...details) => {
-    if (!/not wrapped in act|not configured to support act/.test(message)) error(message, ...details);
-});
+function silence(level, pattern) {
+    const print = globalThis.console[level];
+    jest.spyOn(console, level).mockImplementation((message, ...details) => {
+        if (!pattern.test(message)) print(message, ...details);
+    });
+}
+
+// Replies from a real server arrive when they like, and the test renderer has no native views.
+silence('error', /not wrapped in act|not configured to support act/);
+silence('warn', /Couldn't find the scrollable node handle/);
 
 afterEach(async () => {
     await closeApp();

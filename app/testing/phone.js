@@ -31,8 +31,10 @@ export async function closeApp() {
 
 export const setOnline = (isOnline) => act(async () => onlineManager.setOnline(isOnline));
 
-export const press = async (name, role = 'button') =>
+// A handler's own promise is not returned: it may be waiting for the answer to a dialog.
+export async function press(name, role = 'button') {
     fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 export async function fill(fields) {
     for (const [label, text] of Object.entries(fields)) fireEvent.changeText(await screen.findByLabelText(label), text);

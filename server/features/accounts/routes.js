@@ -2,6 +2,7 @@ import * as schemas from '@city-plans/rules/accounts/schemas.js';
 import { anyone, member } from '../../http/access.js';
 import { array, boolean, extend, instant, object, person, string } from '../../http/shapes.js';
 import { ownStandingFields } from '../people/service.js';
+import { deleteAccount } from './deletion.js';
 import { readMe, updateProfile } from './profile.js';
 import { endSession } from './sessions.js';
 import { resetPassword, sendResetCode, sendSignInCode, signInByCode, signInByEmail, signUpByEmail } from './signIn.js';
@@ -92,5 +93,13 @@ export default [
         body: schemas.profileChanges,
         returns: me,
         handler: (ctx, { user, body }) => updateProfile(ctx, user, body),
+    },
+    {
+        method: 'DELETE',
+        url: '/me',
+        summary: 'Delete your account. Your reviews lose your name, or go too',
+        access: member,
+        query: schemas.deletionChoices,
+        handler: (ctx, { user, query }) => deleteAccount(ctx, user.id, query),
     },
 ];

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { amongIds } from '../../db/sql.js';
 import { reinstateAccount, suspendAccount } from '../accounts/service.js';
+import { removeComment } from '../comments/service.js';
 import { removeReview } from '../reviews/service.js';
 import { editVenue, hideVenue } from '../venues/service.js';
 
@@ -15,7 +16,7 @@ const writingIn = (table) => (db) =>
 /** For each kind of thing that can be reported: how to describe it, what upholding a report does, and how to undo that. */
 export const TARGETS = {
     review: { select: writingIn('reviews'), uphold: removeReview },
-    comment: { select: writingIn('comments') },
+    comment: { select: writingIn('comments'), uphold: removeComment },
     user: {
         select: (db) =>
             db.selectFrom('users as target').select(['id', 'id as userId', 'displayName as title', 'bio as text']),
