@@ -17,3 +17,5 @@ export function stageAt(reservation, nowMs) {
     if (status === 'confirmed' && nowMs >= Date.parse(reservation.endsAt)) return 'visited';
     return status;
 }
+
+export const guestsOf = (reservations) => reservations.reduce((guests, { partySize }) => guests + partySize, 0);

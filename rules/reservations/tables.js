@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../constants.js';
 import { MAX_PARTY, SLOT_MINUTES } from './limits.js';
+import { guestsOf } from './status.js';
 
 /*
  * A floor is `{tables, stays, stayMinutes, maxArrivals}`. A stay is an active reservation as
@@ -27,7 +28,7 @@ export const smallestTableWithRoom = (floor, stay) =>
 
 function guestsArriving(stays, start) {
     const inSlot = stays.filter((stay) => start <= stay.start && stay.start < start + SLOT_MINUTES * MINUTE_MS);
-    return inSlot.reduce((guests, stay) => guests + stay.partySize, 0);
+    return guestsOf(inSlot);
 }
 
 /** `{tableId}` if a party can start then, else null. A venue that lists no tables has room, at no table. */
@@ -64,4 +65,24 @@ export function reseat(tables, stays) {
             seated.push(moved);
             return moved;
         });
+}
+
+/** Tables in lists of one size each, smallest first. */
+export function groupBySize(tables) {
+    const groups = new Map();
+    for (const table of [...tables].sort((a, b) => a.maxSeats - b.maxSeats || a.minSeats - b.minSeats)) {
+        const size = `${table.minSeats}-${table.maxSeats}`;
+        groups.set(size, [...(groups.get(size) ?? []), table]);
+    }
+    return [...groups.values()];
+}
+
+/** Adds `count` tables of one size, named with the lowest numbers that are not in use. */
+export function withMoreTables(tables, count, { minSeats, maxSeats }) {
+    const names = new Set(tables.map(({ name }) => name));
+    const added = [];
+    for (let number = 1; added.length < count; number += 1) {
+        if (!names.has(String(number))) added.push({ name: String(number), minSeats, maxSeats });
+    }
+    return [...tables, ...added];
 }

@@ -1,4 +1,49 @@
-/** Props: venue. */
-export default function ReservationInbox() {
-    return null;
+import { MINUTE_MS } from '@city-plans/rules/constants.js';
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { useRequests } from '../../hooks/useVenueBookings';
+import { layout } from '../../styles';
+import Button from '../Button';
+import ListRow from '../ListRow';
+import QueryState from '../QueryState';
+import SectionHeading from '../SectionHeading';
+import RequestCard from './RequestCard';
+
+/** A venue's unanswered requests, soonest first. It is a plain column, for a scrolling screen. */
+export default function ReservationInbox({ venue }) {
+    const navigation = useNavigation();
+    const query = useRequests(venue.id);
+    const now = useNow(MINUTE_MS);
+    const total = query.data?.pages[0].total;
+
+    return (
+        <View style={layout.stack}>
+            <SectionHeading
+                title={total ? `Requests (${total})` : 'Requests'}
+                action="Day book"
+                onAction={() => navigation.navigate('DayBook', { venueId: venue.id })}
+            />
+            <QueryState query={query} compact>
+                {() => query.items.map((request) => <RequestCard key={request.id} reservation={request} now={now} />)}
+            </QueryState>
+            {total === 0 && (
+                <ListRow
+                    icon={Inbox}
+                    title="No requests waiting"
+                    subtitle="New ones appear here at once."
+                    divider={false}
+                />
+            )}
+            {query.hasNextPage && (
+                <Button
+                    title="Show more requests"
+                    variant="link"
+                    busy={query.isFetchingNextPage}
+                    onPress={() => query.fetchNextPage()}
+                />
+            )}
+        </View>
+    );
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@city-plans/rules/constants.js';
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { eveningAt } from '@city-plans/rules/reservations/slots.js';
-import { isActive } from '@city-plans/rules/reservations/status.js';
+import { guestsOf, isActive } from '@city-plans/rules/reservations/status.js';
 import { freeTables, smallestTableWithRoom, stayFrom } from '@city-plans/rules/reservations/tables.js';
 import { later } from '../../clock.js';
 import { conflict, invalid } from '../../errors.js';
@@ -14,8 +14,6 @@ import { requireStart } from './reserve.js';
 import { selectReservations, toView } from './view.js';
 
 const MAX_DAYS_AHEAD = 365;
-
-const guestsOf = (reservations) => reservations.reduce((guests, { partySize }) => guests + partySize, 0);
 
 /** One evening's reservations in time order, with totals. With no `date`, the evening under way. */
 export async function readDayBook(ctx, venue, date) {
@@ -57,7 +55,7 @@ async function chooseTable(ctx, venue, stay, tableId, exceptId) {
     if (floor.tables.length === 0) return null;
     const table = smallestTableWithRoom(floor, stay);
     if (table) return table.id;
-    throw conflict('no_table_free', `No table for ${stay.partySize} is free then. Choose a table, or No table.`);
+    throw conflict('no_table_free', `No table for ${stay.partySize} is free then. Try another time, or hold no table.`);
 }
 
 /** A phone or walk-in booking. The venue knows best, so hours, half hours and the limit on arrivals do not bind it. */

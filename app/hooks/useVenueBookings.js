@@ -1,0 +1,26 @@
+import { http } from '../services/http';
+import { useAffectedBookings } from './useAffectedBookings';
+import { useApiQuery, usePagedQuery, useWrite } from './useApi';
+
+export const useRequests = (venueId) =>
+    usePagedQuery(['reservations', 'requests', venueId], `/venues/${venueId}/requests`, { query: { limit: 5 } });
+
+/** With no `date`, the evening under way at the venue. */
+export const useDayBook = (venueId, date) =>
+    useApiQuery(['reservations', 'day', venueId, date ?? 'today'], `/venues/${venueId}/reservations`, {
+        query: { date },
+    });
+
+export const useBookingSettings = (venueId) =>
+    useApiQuery(['bookingSettings', venueId], `/venues/${venueId}/booking`, { gcTime: 0 });
+
+export function useSaveBookingSettings(venueId) {
+    const askAffected = useAffectedBookings();
+    const save = (settings) =>
+        askAffected((affected) => http.put(`/venues/${venueId}/booking`, { ...settings, affected }));
+    return useWrite(save, {
+        quiet: true,
+        success: 'Booking settings saved',
+        invalidates: [['bookingSettings', venueId], ['place', venueId], ['venues'], ['reservations'], ['slots']],
+    });
+}
