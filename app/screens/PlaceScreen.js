@@ -47,7 +47,7 @@ export default function PlaceScreen({ route }) {
 
     return (
         <View style={layout.fill}>
-            <PlaceTopBar place={place} fade={fade} />
+            <PlaceTopBar id={id} type="venue" title={place.name} fade={fade} />
             <Screen padded={false} footer={actions} {...scrollProps}>
                 <MediaCarousel
                     media={place.media ?? [place.cover].filter(Boolean)}

@@ -23,8 +23,8 @@ export function useScrollFade() {
     }, []);
 }
 
-/** Floats over the photos, then turns into a header with the place's name. */
-export default function PlaceTopBar({ place, fade }) {
+/** Floats over the photos, then turns into a header with the title. `type` is `venue` or `post`. */
+export default function PlaceTopBar({ id, type, title, fade }) {
     const { top } = useSafeAreaInsets();
     const share = useShare();
     return (
@@ -33,16 +33,16 @@ export default function PlaceTopBar({ place, fade }) {
             <BackButton variant="overlay" />
             <Animated.View aria-hidden style={[styles.name, { opacity: fade }]}>
                 <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                    {place.name}
+                    {title}
                 </Text>
             </Animated.View>
             <IconButton
                 icon={Share}
                 label="Share"
                 variant="overlay"
-                onPress={() => share(place.name, `/app/place/${place.id}`)}
+                onPress={() => share(title, `/app/${type === 'venue' ? 'place' : 'post'}/${id}`)}
             />
-            <SaveButton targetType="venue" targetId={place.id} />
+            <SaveButton targetType={type} targetId={id} />
         </View>
     );
 }

@@ -4,11 +4,12 @@ import * as yup from 'yup';
 import { authorOf, member, ownerOf } from '../../http/access.js';
 import { idempotencyKeyOf } from '../../http/idempotency.js';
 import { array, integer, object, page, string } from '../../http/shapes.js';
+import { calendarLink } from '../calendar/service.js';
 import { checkOut } from './checkout.js';
 import { checkPayment, pay } from './paying.js';
 import { refundTicket } from './refunds.js';
 import { listOrders, readOrder, readSales } from './sales.js';
-import { listTickets, releaseHold } from './service.js';
+import { listTickets, offerTicketCalendar, releaseHold } from './service.js';
 import { ownTicket, readTicket, TICKET_FIELDS } from './view.js';
 
 const buyerOf = (idAt) => authorOf('tickets', idAt, 'buyerId');
@@ -75,6 +76,14 @@ export default [
         access: buyerOf('params.id'),
         returns: ownTicket,
         handler: (ctx, { params }) => readTicket(ctx, params.id),
+    },
+    {
+        method: 'POST',
+        url: '/tickets/:id/calendar-link',
+        summary: "A short-lived link to the event's calendar file",
+        access: buyerOf('params.id'),
+        returns: calendarLink,
+        handler: (ctx, { user, params }) => offerTicketCalendar(ctx, user, params.id),
     },
     {
         method: 'POST',

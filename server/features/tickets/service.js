@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { selectPage } from '../../db/paging.js';
 import { amongIds } from '../../db/sql.js';
+import { offerCalendarFile } from '../calendar/service.js';
 import { isHeld, isSold, releaseHolds } from './stock.js';
 import { readTicket, selectTickets, toTicket } from './view.js';
 
@@ -24,6 +25,15 @@ export async function listTickets(ctx, buyer, { segment, ...paging }) {
 export async function releaseHold(ctx, id) {
     await releaseHolds(ctx, sql`id = ${id}`);
     return readTicket(ctx, id);
+}
+
+/** The file leaves out the QR token, since calendars get shared. */
+export async function offerTicketCalendar(ctx, buyer, id) {
+    const { post, qty, typeName } = await readTicket(ctx, id);
+    return offerCalendarFile(ctx, buyer, {
+        ...post,
+        description: `${qty} × ${typeName}. Your ticket is in City Plans.`,
+    });
 }
 
 /** For account deletion. Tickets hold no name, so the venue's records only lose their link to the person. */

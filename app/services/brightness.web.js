@@ -1,0 +1,2 @@
+/** A browser has no say in the screen's brightness. */
+export const brightenScreen = () => () => {};
