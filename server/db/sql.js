@@ -19,6 +19,9 @@ export async function inTransaction(ctx, work) {
     }
 }
 
+/** A parameter that the planner cannot see, so that it makes one plan for all values and keeps it. */
+export const unseen = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
+
 /** A field's column, for SQL that Kysely does not translate. */
 export const columnName = (field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@city-plans/rules/constants.js';
 import { IANAZone } from 'luxon';
 
 // Clocks change on a quarter of an hour, so one look-up serves a whole quarter.
-const QUARTER_MS = 15 * MINUTE_MS;
+export const QUARTER_MS = 15 * MINUTE_MS;
 const MAX_CACHED_QUARTERS = 50_000;
 const offsetsByZone = new Map();
 

@@ -134,7 +134,8 @@ describe('a member who follows six people', () => {
                 category: CATEGORIES[index % 3],
             })),
         );
-        const [fickle, late] = friends;
+        const [fickle, late] = [await server.signUp(), await server.signUp()];
+        for (const { id } of [fickle, late]) await viewer.post('/follows', { followeeId: id });
         await view(viewer, places[0]);
         await fickle.post('/going', { targetId: places[30].id, date: TOMORROW });
 

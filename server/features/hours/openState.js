@@ -1,9 +1,13 @@
 import { phasesFrom } from '@city-plans/rules/hours/phases.js';
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
-import { toLocal, whenClockReaches } from '../../time/zone.js';
+import { LRUCache } from 'lru-cache';
+import { QUARTER_MS, toLocal, whenClockReaches } from '../../time/zone.js';
 
 // Today and tomorrow: a cached label stays true for at least 24 hours, then stops claiming anything.
 const DAYS_COVERED = 2;
+
+// Lists ask about the same timetables again and again, and an answer holds until its first phase or day ends.
+const answers = new LRUCache({ maxSize: 4_000_000, sizeCalculation: (_answer, key) => key.length + 200 });
 
 const text = { type: 'string' };
 const textOrNull = { type: ['string', 'null'] };
@@ -31,6 +35,18 @@ export function openStateOf(schedule, zone, now) {
     if (!schedule) return { status: 'unknown', phases: [], days: [] };
 
     const nowMs = new Date(now).getTime();
+    const key = zone + JSON.stringify(schedule);
+    const known = answers.get(key);
+    if (known && known.from <= nowMs && nowMs < known.until) return known.state;
+
+    const state = workOut(schedule, zone, nowMs);
+    const ends = [state.phases[0].endsAt, state.days[0].endsAt].filter(Boolean).map(Date.parse);
+    // Across a clock change the same wall clock means different instants, so no answer is kept for long.
+    answers.set(key, { state, from: nowMs, until: Math.min(...ends, nowMs - (nowMs % QUARTER_MS) + QUARTER_MS) });
+    return state;
+}
+
+function workOut(schedule, zone, nowMs) {
     const local = toLocal(nowMs, zone);
     const instantOf = (wall) => wall && whenClockReaches(wall, zone, nowMs).toISOString();
 

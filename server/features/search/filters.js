@@ -10,6 +10,9 @@ export const allOf = (conditions) => sql.join(conditions.filter(Boolean), sql` a
 
 export const weekMinuteOf = (local) => weekdayOf(local.slice(0, 10)) * DAY_MINUTES + minuteOf(local.slice(11));
 
+/** Written into the statement, so that the planner can choose that category's own index. */
+export const isInCategory = (category) => sql`venues.category = ${sql.lit(category)}`;
+
 const couldBeOpenAt = (local) => sql`venues.open_minutes @> ${weekMinuteOf(local)}::int`;
 
 /**
@@ -22,7 +25,7 @@ export function venueFilters(query, now) {
     return allOf([
         sql`venues.status = 'live'`,
         city && sql`venues.city = ${city.id}`,
-        query.category && sql`venues.category = ${query.category}`,
+        query.category && isInCategory(query.category),
         query.area && sql`venues.area = ${query.area}`,
         query.bbox && withinBox(parseBbox(query.bbox)),
         query.maxKm && withinKm(origin, query.maxKm),

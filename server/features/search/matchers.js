@@ -1,5 +1,6 @@
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
+import { unseen } from '../../db/sql.js';
 import { allOf } from './filters.js';
 import { postIsLive } from '../posts/card.js';
 import { typoPatterns } from './typos.js';
@@ -25,8 +26,8 @@ export const wordsOf = (text) =>
  * Each condition is a function of `value`, which puts a text into the SQL. Shown, the planner can weigh how common
  * the text is. Hidden in a subquery, one plan on the text indexes serves every search and is made only once.
  */
-export const shown = (text) => sql`${text}::text`;
-const hidden = (text) => sql`(select ${text}::text)`;
+const shown = (text) => sql`${text}::text`;
+const hidden = (text) => unseen(text, 'text');
 
 const wordStarts = (words) => words.map((word) => `% ${word}%`);
 
@@ -47,22 +48,30 @@ const canBePart = (word) => word.length > 2 || /[^ -\u052f]/.test(word);
 
 const matcher = (kind, condition) => ({
     kind,
+    isIndexed: true,
     where: condition(shown),
     hits: sql`select id from venues where ${condition(hidden)}`,
 });
 
-function nameMatchers(letters, words) {
+function nameMatchers(letters, words, isRanked) {
     const parts = words.filter(canBePart);
-    const hasParts = (value) => likeAll(LETTERS, parts.map((part) => `%${part}%`), value);
-    return [
-        (value) => sql`${LETTERS} = ${value(letters)}`,
-        (value) => sql`${LETTERS} ~>=~ ${value(letters)} and ${LETTERS} ~<~ ${value(`${letters}\u{10ffff}`)}`,
-        (value) => sql`${startsWords(NAME_AND_CUISINES, words, value)} and ${nameHasWords(words)}`,
-        canBePart(letters) && ((value) => sql`${LETTERS} like ${value(`%${letters}%`)}`),
-        words.length > 1 &&
-            parts.length > 0 &&
-            ((value) => sql`${hasParts(value)} and ${nameHasWords(words.filter((word) => !canBePart(word)))}`),
-    ].flatMap((condition) => (condition ? matcher('name', condition) : []));
+    const initials = words.filter((word) => !canBePart(word));
+    const isExact = (value) => sql`${LETTERS} = ${value(letters)}`;
+    const isPrefix = (value) =>
+        sql`${LETTERS} ~>=~ ${value(letters)} and ${LETTERS} ~<~ ${value(`${letters}\u{10ffff}`)}`;
+    const hasWords = (value) => sql`${startsWords(NAME_AND_CUISINES, words, value)} and ${nameHasWords(words)}`;
+    const hasRun = (value) => sql`${LETTERS} like ${value(`%${letters}%`)}`;
+    const hasParts = (value) =>
+        sql`${likeAll(
+            LETTERS,
+            parts.map((part) => `%${part}%`),
+            value,
+        )} and ${nameHasWords(initials)}`;
+
+    const loose = [canBePart(letters) && hasRun, words.length > 1 && parts.length > 0 && hasParts].filter(Boolean);
+    // The loose conditions then cover the close ones, which matter only for the order.
+    const close = isRanked || parts.length === 0 ? [isExact, isPrefix, hasWords] : [];
+    return [...close, ...loose].map((condition) => matcher('name', condition));
 }
 
 function cuisineMatcher(words) {
@@ -102,15 +111,16 @@ function typoMatchers(letters, words) {
         // Joining '' keeps the planner from trying each pattern on the trigram index.
         lengthOf(letters) >= MIN_TYPO_NAME &&
             typoMatcher([letters], sql`${LETTERS} || '' like any(${typoPatterns(letters)}::text[])`),
-        long.length > 0 && typoMatcher(stems, allOf([nameHasWords(words.filter((word) => !long.includes(word))), ...nearWords])),
+        long.length > 0 &&
+            typoMatcher(stems, allOf([nameHasWords(words.filter((word) => !long.includes(word))), ...nearWords])),
     ].filter(Boolean);
 }
 
 /**
  * The ways in which a venue can match a search, best first. Each has a `kind`, a condition on `venues` (`where`),
- * and a query that finds the same venues through an index (`hits`).
+ * and a query that finds the same venues through an index (`hits`). `isIndexed` says that `where` can use one too.
  */
-export function matchersFor(q, now) {
+export function matchersFor({ q, sort }, now) {
     const words = wordsOf(q);
     if (words.length === 0) return [matcher('name', (value) => sql`strpos(venues.name, ${value(q)}) > 0`)];
 
@@ -119,7 +129,7 @@ export function matchersFor(q, now) {
     const isEvent = (value) =>
         sql`posts.kind = 'event' and ${postIsLive(now)} and ${startsWords(sql`(' ' || posts.search_title)`, words, value)}`;
     return [
-        ...nameMatchers(letters, words),
+        ...nameMatchers(letters, words, sort === 'best'),
         cuisineMatcher(words),
         ownedMatcher('dish', sql`menu_items`, sql`menu_items.name`, isDish),
         ownedMatcher('event', sql`posts`, sql`posts.title`, isEvent),

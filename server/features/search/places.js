@@ -16,17 +16,20 @@ const MOST_REJECTED = 400;
 // With only these, one plan suits every request.
 const PLAIN_FIELDS = ['q', 'city', 'lat', 'lng', 'category', 'sort', 'limit', 'cursor'];
 
-const isPosition = ([stage, firstKey, secondKey, id]) => [stage, firstKey, secondKey].every(Number.isFinite) && isId(id);
+const isPosition = ([stage, firstKey, secondKey, id]) =>
+    [stage, firstKey, secondKey].every(Number.isFinite) && isId(id);
 
 /** Yields batches of rows in the list's order, each row with the `position` from which a cursor would go on. */
 async function* candidates({ db, now }, query, origin) {
     const filters = allOf([venueFilters(query, now), query.partySize && couldSeat(query)]);
     const isPlain = Object.keys(query).every((field) => PLAIN_FIELDS.includes(field));
+    const isNarrowed = !isPlain || Boolean(query.category);
+    const matchers = query.q ? matchersFor(query, now) : null;
     const start = query.cursor ? decodeCursor(query.cursor, isPosition) : [0];
     const wanted = query.partySize ? Math.min(query.limit * 1.5, 100) : query.limit;
     let size = BATCH_SIZES.find((candidate) => candidate > wanted);
 
-    for await (const stage of stagesFor(db, query.sort, query.q ? matchersFor(query.q, now) : null, origin)) {
+    for await (const stage of stagesFor(db, matchers, { sort: query.sort, origin, isNarrowed })) {
         if (stage.number < start[0]) continue;
         let after = query.cursor && stage.number === start[0] ? start.slice(1) : null;
         do {

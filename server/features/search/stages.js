@@ -45,7 +45,7 @@ async function* weigh(db, matchers) {
     }
 }
 
-async function* byBestMatch(db, matchers, origin) {
+async function* byBestMatch(db, matchers, origin, isNarrowed) {
     const earlier = [];
     for await (const matcher of weigh(db, matchers)) {
         // Lists of ids already leave each other out.
@@ -54,23 +54,34 @@ async function* byBestMatch(db, matchers, origin) {
             number: matcher.number,
             where: allOf([matcher.where, ...overlapping.map(({ where }) => sql`(${where}) is not true`)]),
             matchers: [matcher],
-            isFew: Boolean(matcher.ids),
+            // Filters or earlier stages may leave little of a common match, and a walk would cross the city to find it.
+            isFew: Boolean(matcher.ids) || (matcher.isIndexed && (isNarrowed || earlier.some(({ ids }) => !ids))),
             hasText: !matcher.ids || overlapping.length > 0,
         });
         earlier.push(matcher);
     }
 }
 
-/** The stages of a list in `sort` order. `matchers` is null when nothing was typed. */
-export async function* stagesFor(db, sort, matchers, origin) {
-    if (matchers && sort === 'best') return yield* byBestMatch(db, matchers, origin);
+/** The stages of a list in `sort` order. `matchers` is null when nothing was typed; `isNarrowed`, that filters apply. */
+export async function* stagesFor(db, matchers, { sort, origin, isNarrowed }) {
+    if (matchers && sort === 'best') return yield* byBestMatch(db, matchers, origin, isNarrowed);
 
     const found = [];
     for await (const matcher of weigh(db, matchers ?? [])) found.push(matcher);
     if (matchers && found.length === 0) return;
 
-    const isMatch = matchers && sql`(${sql.join(found.map(({ where }) => where), sql` or `)})`;
-    const stage = { number: 0, matchers: found, hasText: Boolean(matchers), isFew: matchers && found.every(({ ids }) => ids) };
+    const isMatch =
+        matchers &&
+        sql`(${sql.join(
+            found.map(({ where }) => where),
+            sql` or `,
+        )})`;
+    const stage = {
+        number: 0,
+        matchers: found,
+        hasText: Boolean(matchers),
+        isFew: matchers && found.every(({ ids }) => ids),
+    };
     if (sort !== 'rating' && origin) return yield byDistance(origin, { ...stage, where: isMatch });
     yield byRating({ ...stage, where: allOf([sql`venues.rating_count > 0`, isMatch]) });
     yield byDistance(origin, { ...stage, number: 1, where: allOf([sql`venues.rating_count = 0`, isMatch]) });
