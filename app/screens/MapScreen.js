@@ -15,6 +15,7 @@ import Sheet from '../components/Sheet';
 import Text from '../components/Text';
 import { useCity } from '../context/CityContext';
 import { useMapView, useMarkers } from '../hooks/useMap';
+import { useSavedIds } from '../hooks/useMarks';
 import { haptics } from '../services/haptics';
 import { layout, space } from '../styles';
 
@@ -34,7 +35,7 @@ export default function MapScreen() {
     const [stack, setStack] = useState(null);
     const [showsHelp, setShowsHelp] = useState(false);
     const markers = useMarkers(map, filters);
-    const isSaved = () => false;
+    const savedIds = useSavedIds();
 
     // A new city, or starting to follow the viewer, moves the map. Their walking about does not.
     const home = `${city.id} ${Boolean(position)}`;
@@ -77,7 +78,7 @@ export default function MapScreen() {
         items,
         position,
         chosenId: chosen?.id,
-        isSaved,
+        savedIds,
         onPin: handlePin,
         onCluster: handleCluster,
     });

@@ -13,6 +13,10 @@ function factsOf({ type, mimeType, fileSize, size, duration }) {
     return { type: mimeType === 'application/pdf' ? 'document' : 'photo', bytes };
 }
 
+/** A picker's asset as a part for a form. A browser gives a File; a phone reads the `uri` as it sends. */
+export const formFile = ({ file, uri, name = 'upload', mimeType }) =>
+    file ?? { uri, name, type: mimeType ?? 'application/octet-stream' };
+
 /**
  * Uploads an asset from the image or document picker, and resolves with its media record. A file over a limit is
  * refused before it is sent. Options: `onProgress`, `signal`, and `venueId` to add it to that venue's gallery.
@@ -26,9 +30,6 @@ export async function uploadMedia(asset, { venueId, ...options } = {}) {
     // A video is still worth having without its poster.
     const poster = asset.type === 'video' && (await makePoster(asset).catch(() => null));
     if (poster) form.append('poster', poster);
-    form.append(
-        'file',
-        asset.file ?? { uri: asset.uri, name: 'upload', type: asset.mimeType ?? 'application/octet-stream' },
-    );
+    form.append('file', formFile(asset));
     return http.upload('/media', form, options);
 }

@@ -5,9 +5,18 @@ alter table venues add fixed_open_minutes int4multirange generated always as (
     then open_minutes end
 ) stored;
 
--- Holds all that counting a viewport reads, so that a whole city is counted without visiting the table.
+-- Holds all that the map reads of a whole city, so that the table is not visited.
 create index venues_on_map on venues (lat, lng) include (city, category, fixed_open_minutes) where status = 'live';
 create index venues_with_varying_hours on venues (city) where status = 'live' and fixed_open_minutes is null;
+
+-- Tells every process to drop the positions that it holds in memory.
+create function announce_map_change() returns trigger language plpgsql as $$
+begin
+    perform pg_notify('city_plans', '{"topic": "map"}');
+    return null;
+end $$;
+create trigger map_change after insert or delete or update of status, city, category, lat, lng, schedule on venues
+for each statement execute function announce_map_change();
 
 -- Lower case, without accents or ASCII punctuation, and with a space before and after each word.
 create function fold_address(address text) returns text language sql immutable parallel safe

@@ -31,7 +31,7 @@ export default function PinPicker({ city: given, label, error, ...props }) {
     );
 }
 
-function CityPinPicker({ city, value, onChange, category }) {
+function CityPinPicker({ city, value, onChange, category, address }) {
     const isSet = value?.lat != null;
     const { lat, lng } = isSet ? value : city;
     const map = useMapView({ lat, lng, span: isSet ? STREET_SPAN : DISTRICT_SPAN });
@@ -69,7 +69,7 @@ function CityPinPicker({ city, value, onChange, category }) {
 
     return (
         <>
-            <AddressSearch city={city} onPick={goTo} />
+            <AddressSearch city={city} address={address} onPick={goTo} />
             <View onLayout={map.onLayout} style={styles.frame}>
                 {map.size && (
                     <MapCanvas

@@ -4,9 +4,9 @@ import Pin from './Pin';
 import YouAreHere from './YouAreHere';
 
 /** The server's pins and clusters, and the viewer's position, as MapCanvas draws them. */
-export function toMarkers({ items, position, chosenId, isSaved, onPin, onCluster }) {
+export function toMarkers({ items, position, chosenId, savedIds, onPin, onCluster }) {
     function toPin(pin) {
-        const look = { isChosen: pin.id === chosenId, isSaved: isSaved(pin.id) };
+        const look = { isChosen: pin.id === chosenId, isSaved: savedIds.includes(pin.id) };
         return {
             key: `${pin.id} ${look.isChosen} ${look.isSaved}`,
             label: `${pin.name}, ${CATEGORY_DETAILS[pin.category].label}${look.isSaved ? ', saved' : ''}`,

@@ -31,21 +31,53 @@ export function gridFor(box, limit) {
 
 const centreOf = ({ count, latSum, lngSum }) => ({ lat: latSum / count, lng: lngSum / count });
 
-/**
- * Turns tallies `{column, row, count, latSum, lngSum}`, several for a cell if need be, into markers
- * `{lat, lng, count, bbox}` that keep clear of each other. The counts add up to the same total.
- */
-export function clusterCells(tallies, { perLng, perLat }) {
+function tallyCells(groups, box, { perLng, perLat }) {
     const cells = new Map();
-    for (const { column, row, ...sums } of tallies) {
-        const key = `${column} ${row}`;
-        const tally = { ...sums, west: column, east: column + 1, south: row, north: row + 1 };
-        cells.set(key, cells.has(key) ? joined(cells.get(key), tally) : tally);
+    const [firstColumn, firstRow] = [Math.floor(box.west * perLng), Math.floor(box.south * perLat)];
+    const rows = cellsBetween(box.south, box.north, perLat);
+    for (const [west, east] of longitudeRanges(box)) {
+        for (const { lats, lngs } of groups) {
+            for (let index = 0; index < lats.length; index++) {
+                const lat = lats[index];
+                const lng = lngs[index];
+                if (lat < box.south || lat > box.north || lng < west || lng > east) continue;
+                const column = Math.floor(lng * perLng);
+                const row = Math.floor(lat * perLat);
+                const key = (column - firstColumn) * rows + row - firstRow;
+                let cell = cells.get(key);
+                if (!cell) {
+                    cell = {
+                        count: 0,
+                        latSum: 0,
+                        lngSum: 0,
+                        west: column,
+                        east: column + 1,
+                        south: row,
+                        north: row + 1,
+                    };
+                    cells.set(key, cell);
+                }
+                cell.count++;
+                cell.latSum += lat;
+                cell.lngSum += lng;
+            }
+        }
     }
+    return cells;
+}
+
+/**
+ * Gathers the positions in a box, given as groups of `{lats, lngs}`, into at most `limit` markers
+ * `{lat, lng, count, bbox}` that keep clear of each other. Each position is counted in exactly one.
+ */
+export function clusterPositions(groups, box, limit) {
+    const grid = gridFor(box, limit);
+    const { perLng, perLat } = grid;
+    const cells = tallyCells(groups, box, grid);
 
     function gap(a, b) {
         const [from, to] = [centreOf(a), centreOf(b)];
-        return Math.hypot((from.lng - to.lng) * perLng, (from.lat - to.lat) * perLat);
+        return Math.sqrt(((from.lng - to.lng) * perLng) ** 2 + ((from.lat - to.lat) * perLat) ** 2);
     }
 
     const clusters = [];

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { before, describe, test } from 'node:test';
 import { parseBbox } from '@city-plans/rules/search/schemas.js';
 import fc from 'fast-check';
@@ -89,6 +90,15 @@ describe('a crowded city', () => {
         await fc.assert(property, { seed: 1, numRuns: 40, examples: [['2,41,3,42'], ['2.17,41.39,2.17,41.39']] });
         assert.equal((await markers({ bbox: '-180,-90,180,90', city: 'barcelona' })).total, 3000);
         assert.equal((await markers({ bbox: '0,-90,-170,90', limit: 10 })).total, 3000);
+    });
+
+    test('a change to a place shows at once in a city that is held in memory', async () => {
+        const total = async () => (await markers({ bbox: '2,41,3,42' })).total;
+        assert.equal(await total(), 3000);
+        const announced = once(server.events, 'map');
+        await server.db.updateTable('venues').set({ status: 'hidden' }).where('name', '=', 'Bar 7').execute();
+        await announced;
+        assert.equal(await total(), 2999);
     });
 
     test('a pan keeps the same grid', () => {

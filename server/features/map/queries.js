@@ -14,28 +14,30 @@ export function inBox(box) {
 
 export const hasFixedHoursOpenAt = (weekMinute) => sql`fixed_open_minutes @> ${weekMinute}::int`;
 
-const cellOf = ({ perLng, perLat }) => sql`floor(lng * ${perLng})::int as column, floor(lat * ${perLat})::int as row`;
-
-export async function tallyCells(db, grid, conditions) {
+/** `{category, lats, lngs}` for each category. JSON is far quicker to parse than rows or SQL arrays. */
+export async function selectPositions(db, conditions) {
     const { rows } = await sql`${PLAN}
-        select ${cellOf(grid)}, count(*) as count, sum(lat) as lat_sum, sum(lng) as lng_sum
-        from venues where ${allOf(conditions)} group by 1, 2`.execute(db);
+        select category, json_agg(lat) as lats, json_agg(lng) as lngs
+        from venues where ${allOf(conditions)} group by category`.execute(db);
     return rows;
 }
 
-/** Venues whose hours vary from week to week, each as a tally of one, with what it takes to tell if it is open. */
-export async function tallyVaryingHours(db, grid, conditions) {
+export async function selectWithVaryingHours(db, conditions) {
     const { rows } = await sql`${PLAN}
-        select ${cellOf(grid)}, 1 as count, lat as lat_sum, lng as lng_sum, schedule, zone
-        from venues where fixed_open_minutes is null and ${allOf(conditions)}`.execute(db);
+        select category, lat, lng, schedule, zone from venues
+        where fixed_open_minutes is null and ${allOf(conditions)}`.execute(db);
     return rows;
 }
 
-export async function selectPinsAt(db, points, filters) {
+/** `offset 0` keeps this as one look-up in the index for each point. */
+export async function selectVenuesAt(db, points, filters) {
     const [lats, lngs] = ['lat', 'lng'].map((axis) => points.map((point) => point[axis]));
-    const { rows } = await sql`${PLAN}
-        select id, name, category, lat, lng, schedule, zone from venues
-        where lat = any(${lats}::float8[]) and lng = any(${lngs}::float8[]) and ${filters}`.execute(db);
+    const { rows } = await sql`
+        select id, name, category, lat, lng, schedule, zone from (
+            select here.* from unnest(${lats}::float8[], ${lngs}::float8[]) spot (y, x), lateral (
+                select * from venues where status = 'live' and lat = y and lng = x offset 0
+            ) here
+        ) venues where ${filters}`.execute(db);
     return rows;
 }
 

@@ -1,25 +1,13 @@
-import { CITIES, findCity, nearestCity } from '@city-plans/rules/cities/index.js';
+import { CITIES, nearestCity } from '@city-plans/rules/cities/index.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { parseBbox } from '@city-plans/rules/search/schemas.js';
-import { toLocal } from '../../time/zone.js';
 import { areasOf } from '../cities/service.js';
-import { isOpenAsAsked, venueFilters, weekMinuteOf } from '../search/filters.js';
-import { clusterCells, gridFor } from './clustering.js';
+import { isOpenAsAsked, venueFilters } from '../search/filters.js';
+import { clusterPositions } from './clustering.js';
+import { positionsAround } from './positions.js';
 import * as queries from './queries.js';
 
 const MAX_ADDRESS_WORDS = 8;
-
-async function tallyViewport({ db, now }, box, grid, filters) {
-    const inView = queries.inBox(box);
-    if (!filters.openNow) return queries.tallyCells(db, grid, [inView, venueFilters(filters, now)]);
-
-    const isOpen = queries.hasFixedHoursOpenAt(weekMinuteOf(toLocal(now, findCity(filters.city).zone)));
-    const [fixed, varying] = await Promise.all([
-        queries.tallyCells(db, grid, [inView, isOpen, venueFilters({ ...filters, openNow: false }, now)]),
-        queries.tallyVaryingHours(db, grid, [inView, venueFilters(filters, now)]),
-    ]);
-    return [...fixed, ...varying.filter((venue) => isOpenAsAsked(venue, filters, now))];
-}
 
 /** Every live venue in a box, as at most `limit` markers: a pin for one that stands alone, else a cluster. */
 export async function markersIn(ctx, { bbox, limit, ...filters }) {
@@ -27,11 +15,10 @@ export async function markersIn(ctx, { bbox, limit, ...filters }) {
     // "Now" is one city's wall clock.
     if (filters.openNow)
         filters.city ??= nearestCity({ lat: (box.south + box.north) / 2, lng: (box.west + box.east) / 2 }).id;
-    const grid = gridFor(box, limit);
-    const markers = clusterCells(await tallyViewport(ctx, box, grid, filters), grid);
+    const markers = clusterPositions(await positionsAround(ctx, box, filters), box, limit);
 
     const alone = markers.filter((marker) => marker.count === 1);
-    const found = alone.length > 0 ? await queries.selectPinsAt(ctx.db, alone, venueFilters(filters, ctx.now)) : [];
+    const found = alone.length > 0 ? await queries.selectVenuesAt(ctx.db, alone, venueFilters(filters, ctx.now)) : [];
     const venues = found.filter((venue) => isOpenAsAsked(venue, filters, ctx.now));
     const pinAt = ({ lat, lng }) => venues.filter((venue) => venue.lat === lat && venue.lng === lng).slice(0, 1);
     const items = markers.flatMap((marker) =>
