@@ -1,4 +1,5 @@
-import { isOpenAt } from '@city-plans/rules/hours/schedule.js';
+import { isDeepStrictEqual } from 'node:util';
+import { isOpenAt, openingsOn } from '@city-plans/rules/hours/schedule.js';
 import { eveningOfSlot } from '@city-plans/rules/reservations/slots.js';
 import { amongIds } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
@@ -33,17 +34,21 @@ export async function settleAffected(ctx, venue, reservations, choice, reason) {
     for (const reservation of reservations) await cancelAs('venue', ctx, venue, reservation, reason);
 }
 
+function isUpsetBy(schedule, venue, booking) {
+    const isSlotIn = (hours) => eveningOfSlot(hours, booking, venue.lastSlotMinutes) !== null;
+    const isOpenIn = (hours) => isOpenAt(hours, `${booking.date}T${booking.time}`);
+    if (isOpenIn(schedule)) return isSlotIn(venue.schedule) && !isSlotIn(schedule);
+    // One that the owner already keeps outside the hours comes up again only when its own day changes.
+    const [before, after] = [venue.schedule, schedule].map((hours) => openingsOn(hours, booking.evening));
+    return isOpenIn(venue.schedule) || !isDeepStrictEqual(before, after);
+}
+
 /**
- * Call in the transaction that replaces a venue's schedule, with its row locked and as it was. It deals with the
- * bookings that the new schedule leaves outside the hours; those that were outside already are not asked about again.
+ * Deals with the bookings that a new schedule leaves outside the hours. Call it in the transaction that saves the
+ * schedule, with the venue's row locked and as it was before.
  */
 export async function settleScheduleChange(ctx, venue, schedule, choice) {
-    const tests = [
-        (hours, { date, time }) => isOpenAt(hours, `${date}T${time}`),
-        (hours, reservation) => eveningOfSlot(hours, reservation, venue.lastSlotMinutes),
-    ];
-    const affected = (await upcomingOf(ctx, venue.id))
-        .filter(({ startsAt }) => startsAt > ctx.now)
-        .filter((booking) => tests.some((holds) => holds(venue.schedule, booking) && !holds(schedule, booking)));
+    const upcoming = await upcomingOf(ctx, venue.id);
+    const affected = upcoming.filter((booking) => booking.startsAt > ctx.now && isUpsetBy(schedule, venue, booking));
     await settleAffected(ctx, venue, affected, choice, 'Our opening hours have changed.');
 }
