@@ -1,5 +1,7 @@
+import { formatDistance } from '@city-plans/rules/geo.js';
 import { formatMoney } from '@city-plans/rules/money.js';
 import { formatDate, formatDay, formatTime, wallClock } from './time';
+import { joinFacts } from './words';
 
 export const FEW_TICKETS = 20;
 
@@ -11,6 +13,10 @@ export function postWhen({ kind, startsAt, startsLocal, endsLocal, venueToday })
     if (Date.parse(startsAt) > Date.now()) return `From ${formatDate(startsLocal)}`;
     return endsLocal && `Until ${formatDate(endsLocal)}`;
 }
+
+/** "Sala Lechuza · Malasaña · 1.2 km". */
+export const postWhere = ({ venue, distanceKm }) =>
+    joinFacts(venue.name, venue.area, distanceKm != null && formatDistance(distanceKm));
 
 /** "23:00 – 05:00". The end's date is named only when it is a day or more after the start. */
 export function eventHours({ startsLocal, endsLocal, endIsAssumed }) {

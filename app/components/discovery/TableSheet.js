@@ -1,4 +1,4 @@
-import { DAYS_AHEAD, MAX_PARTY } from '@city-plans/rules/reservations/limits.js';
+import { DAYS_AHEAD, MAX_PARTY, USUAL_PARTY } from '@city-plans/rules/reservations/limits.js';
 import { useState } from 'react';
 import Button from '../Button';
 import Sheet from '../Sheet';
@@ -14,7 +14,7 @@ export default function TableSheet({ table, onChange, onClose }) {
 }
 
 function TableChoice({ table, onChange }) {
-    const [draft, setDraft] = useState(table ?? { partySize: 2, ...nextDinner() });
+    const [draft, setDraft] = useState(table ?? { partySize: USUAL_PARTY, ...nextDinner() });
     return (
         <>
             <Stepper
