@@ -1,10 +1,18 @@
 import { http } from '../services/http';
+import { useAffectedBookings } from './useAffectedBookings';
 import { useVenueWrite } from './useVenues';
 
 /** An owner's changes of hours. Each resolves once it is saved, and otherwise rejects for its caller to show why. */
 export function useHoursChanges(venueId) {
+    const askAffected = useAffectedBookings();
     const { mutateAsync: change } = useVenueWrite(
-        ({ method, path, body }) => http[method](`/venues/${venueId}/${path}`, body),
+        ({ method, path, body }) =>
+            askAffected((affected) => {
+                const url = `/venues/${venueId}/${path}`;
+                return body
+                    ? http[method](url, { ...body, affected })
+                    : http[method](url, undefined, { query: { affected } });
+            }),
         { quiet: true, success: 'Hours saved' },
     );
 

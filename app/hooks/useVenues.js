@@ -1,3 +1,4 @@
+import { findCity } from '@city-plans/rules/cities/index.js';
 import { useState } from 'react';
 import { http, newIdempotencyKey } from '../services/http';
 import { queryClient } from '../services/queryClient';
@@ -11,10 +12,18 @@ export const useVenueWrite = (send, options) =>
         ...options,
     });
 
+/** Where a new venue's pin starts. The venue stays pending until its owner has placed it. */
+function roughPosition({ city, area }) {
+    const areas = queryClient.getQueryData(['areas', city])?.items ?? [];
+    const { lat, lng } = areas.find(({ name }) => name === area) ?? findCity(city);
+    return { lat, lng };
+}
+
 export function useCreateVenue() {
     // One key for the whole form, so that a retry after a timeout cannot make a second venue.
     const [idempotencyKey] = useState(newIdempotencyKey);
-    return useVenueWrite((venue) => http.post('/venues', venue, { idempotencyKey }), { quiet: true });
+    const send = (venue) => http.post('/venues', { ...venue, ...roughPosition(venue) }, { idempotencyKey });
+    return useVenueWrite(send, { quiet: true });
 }
 
 export const useChangeVenue = (id, options) =>

@@ -1,4 +1,3 @@
-import { findCity } from '@city-plans/rules/cities/index.js';
 import { venueBasics } from '@city-plans/rules/venues/schemas.js';
 import { useEffect, useState } from 'react';
 import ActionBar from '../components/ActionBar';
@@ -27,9 +26,7 @@ export default function NewVenueScreen({ navigation }) {
     }, [next, navigation]);
 
     async function handleSubmit(values) {
-        // The pin starts at the city's centre. The venue stays pending until the owner has placed it.
-        const { lat, lng } = findCity(values.city);
-        const venue = await create.mutateAsync({ ...values, lat, lng });
+        const venue = await create.mutateAsync(values);
         setNext(['VenuePin', { venueId: venue.id }]);
     }
 

@@ -8,8 +8,16 @@ import PinPicker from '../components/map/PinPicker';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
 import { useBanner } from '../context/BannerContext';
+import { useConfirm } from '../context/DialogContext';
 import { useConfirmPin } from '../hooks/useVenues';
 import { openScreen } from '../services/navigation';
+
+const UNMOVED_QUESTION = {
+    title: 'Is the pin on your entrance?',
+    message: "It hasn't been moved from the middle of the area.",
+    confirmLabel: 'Yes, go live',
+    cancelLabel: 'Move the pin',
+};
 
 export default function VenuePinScreen({ route }) {
     return (
@@ -24,6 +32,7 @@ function PinEditor({ venue }) {
     const [isNew] = useState(venue.status === 'pending');
     const confirmPin = useConfirmPin(venue.id);
     const { showBanner } = useBanner();
+    const confirm = useConfirm();
     const navigation = useNavigation();
 
     function handleConfirmed() {
@@ -32,20 +41,33 @@ function PinEditor({ venue }) {
         else navigation.goBack();
     }
 
+    async function handleConfirm() {
+        const isUntouched = isNew && pin.lat === venue.lat && pin.lng === venue.lng;
+        if (!isUntouched || (await confirm(UNMOVED_QUESTION))) confirmPin.mutate(pin, { onSuccess: handleConfirmed });
+    }
+
     const footer = (
         <ActionBar>
             <Button
                 title={isNew ? 'Confirm pin and go live' : 'Save pin'}
                 busy={confirmPin.isPending}
-                onPress={() => confirmPin.mutate(pin, { onSuccess: handleConfirmed })}
+                onPress={handleConfirm}
             />
         </ActionBar>
     );
 
     return (
         <Screen title="Place your pin" subtitle={isNew ? 'Step 2 of 2' : venue.name} footer={footer}>
-            <Text color="secondary">Put the pin on the entrance at {venue.address}. Directions will lead there.</Text>
-            <PinPicker city={findCity(venue.city)} category={venue.category} value={pin} onChange={setPin} />
+            <Text color="secondary">
+                Show where {venue.address ?? venue.name} is. Directions will lead to this pin.
+            </Text>
+            <PinPicker
+                city={findCity(venue.city)}
+                category={venue.category}
+                address={venue.address}
+                value={pin}
+                onChange={setPin}
+            />
         </Screen>
     );
 }
