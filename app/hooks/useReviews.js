@@ -18,7 +18,7 @@ const reviewKeys = (venueId) => [
 ];
 
 // A rating shows on every card of the place too.
-const ratingKeys = (venueId) => [...reviewKeys(venueId), ['venues'], ['feed'], ['map'], ['me']];
+const ratingKeys = (venueId) => [...reviewKeys(venueId), ['venues'], ['feed'], ['me']];
 
 /** The first review is the viewer's own, if they have one. */
 export const ownReviewOf = (place) => place.reviews?.items.find((review) => review.isMine);
