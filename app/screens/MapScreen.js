@@ -1,4 +1,4 @@
-import { CLOSEST_SPAN, zoomed } from '@city-plans/rules/map/camera.js';
+import { CLOSEST_SPAN, panned, toScreen, zoomed } from '@city-plans/rules/map/camera.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CityChip from '../components/city/CityChip';
@@ -17,13 +17,14 @@ import { useCity } from '../context/CityContext';
 import { useMapView, useMarkers } from '../hooks/useMap';
 import { useSavedIds } from '../hooks/useMarks';
 import { haptics } from '../services/haptics';
-import { layout, space } from '../styles';
+import { colors, layout, radii, space } from '../styles';
 
-const CITY_SPAN = 0.032;
+const CITY_SPAN = 0.028;
 const NEARBY_SPAN = 0.016;
 const CLUSTER_ZOOM = 2.8;
 // Google's terms forbid covering its logo, which sits in this strip. The plain map's scale does too.
 const LOGO_STRIP = 44;
+const PREVIEW_HEIGHT = 140;
 
 const cameraOn = ({ lat, lng }, span) => ({ lat, lng, span });
 
@@ -65,6 +66,8 @@ export default function MapScreen() {
     function handlePin(pin) {
         haptics.light();
         setChosen(pin);
+        const covered = toScreen(map.camera, map.size, pin).y - (map.size.height - LOGO_STRIP - PREVIEW_HEIGHT);
+        if (covered > 0) moveTo(panned(map.camera, map.size, 0, -covered));
     }
 
     function handleCluster(cluster) {
@@ -87,7 +90,7 @@ export default function MapScreen() {
     return (
         <Screen title="Map" right={<CityChip />} scroll={false}>
             <MapFilters filters={filters} onChange={handleFilters} />
-            <View onLayout={map.onLayout} style={layout.fill}>
+            <View testID="map-frame" onLayout={map.onLayout} style={layout.fill}>
                 {map.size && (
                     <MapCanvas
                         {...map.canvas}
@@ -125,6 +128,15 @@ export default function MapScreen() {
 }
 
 const styles = StyleSheet.create({
-    credit: { position: 'absolute', right: space.md, bottom: space.md, pointerEvents: 'none' },
+    credit: {
+        position: 'absolute',
+        right: space.sm,
+        bottom: space.sm,
+        paddingHorizontal: space.sm,
+        paddingVertical: 2,
+        borderRadius: radii.price,
+        backgroundColor: colors.ground,
+        pointerEvents: 'none',
+    },
     foot: { position: 'absolute', right: space.md, bottom: LOGO_STRIP, left: space.md },
 });

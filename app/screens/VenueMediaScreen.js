@@ -1,7 +1,7 @@
 import { LIMITS_TEXT, VENUE_MAX_MEDIA } from '@city-plans/rules/media/limits.js';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionBar from '../components/ActionBar';
 import Button from '../components/Button';
@@ -22,12 +22,19 @@ import { layout } from '../styles';
 export default function VenueMediaScreen({ route }) {
     const { query, uploader, move, remove } = useGallery(route.params.venueId);
     const confirm = useConfirm();
+    const scroller = useRef(null);
     const [viewed, setViewed] = useState(null);
     useDiscardGuard(uploader.sending > 0);
 
     const items = query.data?.items ?? [];
     const cover = items.find((item) => item.type === 'photo');
     const room = VENUE_MAX_MEDIA - items.length - uploader.sending;
+
+    function handleAdd(source, limit) {
+        // Progress and failures show at the top.
+        scroller.current?.scrollTo({ y: 0 });
+        uploader.pick(source, limit);
+    }
 
     async function handleDelete(item) {
         const question = {
@@ -43,7 +50,7 @@ export default function VenueMediaScreen({ route }) {
             <Button
                 title="Add photos or videos"
                 disabled={room < 1}
-                onPress={() => uploader.pick('library', room)}
+                onPress={() => handleAdd('library', room)}
                 style={layout.fill}
             />
             {hasCameraButton && (
@@ -51,7 +58,7 @@ export default function VenueMediaScreen({ route }) {
                     icon={Camera}
                     label="Take photo"
                     disabled={room < 1}
-                    onPress={() => uploader.pick('camera', 1)}
+                    onPress={() => handleAdd('camera', 1)}
                 />
             )}
         </ActionBar>
@@ -59,6 +66,7 @@ export default function VenueMediaScreen({ route }) {
 
     return (
         <Screen
+            ref={scroller}
             title="Photos and videos"
             subtitle={query.data && `${items.length} of ${VENUE_MAX_MEDIA}`}
             footer={footer}

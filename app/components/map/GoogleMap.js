@@ -33,8 +33,8 @@ export default function GoogleMap({ ref, initialCamera, size, markers = [], onSe
             toolbarEnabled={false}
             moveOnMarkerPress={false}
             onPress={handlePress}
-            onRegionChangeComplete={(region) =>
-                onSettle({ lat: region.latitude, lng: region.longitude, span: region.longitudeDelta })
+            onRegionChangeComplete={(region, details) =>
+                onSettle({ lat: region.latitude, lng: region.longitude, span: region.longitudeDelta }, details)
             }
             style={StyleSheet.absoluteFill}
         >

@@ -2,7 +2,7 @@ import { findCity } from '@city-plans/rules/cities/index.js';
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMapView } from '../../hooks/useMap';
+import { useMapView, useMarkers } from '../../hooks/useMap';
 import { findPosition } from '../../services/location';
 import { colors, layout, radii } from '../../styles';
 import FieldFrame from '../FieldFrame';
@@ -14,7 +14,8 @@ import MapCanvas from './MapCanvas';
 import Pin, { MARKER_SIZE } from './Pin';
 
 const DISTRICT_SPAN = 0.03;
-const STREET_SPAN = 0.006;
+const STREET_SPAN = 0.008;
+const LANDMARK_ROOM = 40;
 const SAME_SPOT_KM = 0.002;
 
 const isSameSpot = (a, b) => distanceKm(a, b) < SAME_SPOT_KM;
@@ -37,6 +38,7 @@ function CityPinPicker({ city, value, onChange, category, address }) {
     const map = useMapView({ lat, lng, span: isSet ? STREET_SPAN : DISTRICT_SPAN });
     const { camera, moveTo } = map;
     const [locationStatus, setLocationStatus] = useState(null);
+    const landmarks = useMarkers(map, { limit: LANDMARK_ROOM }).data?.items.filter((marker) => marker.id);
     const agreed = useRef({ lat, lng });
 
     // The form can move the pin too, as when it is reset.
@@ -56,9 +58,10 @@ function CityPinPicker({ city, value, onChange, category, address }) {
         moveTo({ ...agreed.current, span });
     }
 
-    function handleSettle(next) {
+    function handleSettle(next, details) {
         map.canvas.onSettle(next);
-        if (!isSameSpot(agreed.current, next)) choose(next);
+        // Google's map also reports where it has put itself, which can be metres from where it was asked to go.
+        if (details?.isGesture !== false && !isSameSpot(agreed.current, next)) choose(next);
     }
 
     async function handleLocate() {
@@ -75,6 +78,7 @@ function CityPinPicker({ city, value, onChange, category, address }) {
                     <MapCanvas
                         {...map.canvas}
                         city={city}
+                        landmarks={landmarks}
                         onSettle={handleSettle}
                         onPress={(spot) => goTo(spot, camera.span)}
                     />
@@ -92,7 +96,7 @@ function CityPinPicker({ city, value, onChange, category, address }) {
 
 const styles = StyleSheet.create({
     frame: {
-        height: 260,
+        height: 300,
         overflow: 'hidden',
         borderRadius: radii.panel,
         borderWidth: 1,

@@ -12,6 +12,8 @@ const GRID_STEPS_KM = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100
 const MIN_GRID_POINTS = 44;
 const AREA_GLOW_KM = 0.75;
 const LETTER_WIDTH = 10;
+const LANDMARK_WIDTH = 100;
+const DOT = 6;
 const NAME_NUDGES = [0, 22, -22, 40, -40];
 
 function gridLines(origin, step, { width, height }) {
@@ -46,7 +48,7 @@ function placeNames(areas, obstacles) {
 }
 
 /** A grid with its scale, and a city's areas. It draws nothing that could be taken for a street. */
-export default function PlainGround({ camera, size, city, obstacles }) {
+export default function PlainGround({ camera, size, city, landmarks = [], obstacles }) {
     const glow = useId().replace(/\W/g, '');
     const known = useAreas(city.id).data?.items ?? [];
     const pointsAKm =
@@ -88,6 +90,9 @@ export default function PlainGround({ camera, size, city, obstacles }) {
                     {name}
                 </Text>
             ))}
+            {landmarks.map((landmark) => (
+                <Landmark key={landmark.id} name={landmark.name} {...toScreen(camera, size, landmark)} />
+            ))}
             <View style={[styles.scale, { width: step }]}>
                 <Text variant="caption" allowFontScaling={false}>
                     {formatDistance(stepKm)}
@@ -97,7 +102,20 @@ export default function PlainGround({ camera, size, city, obstacles }) {
     );
 }
 
+function Landmark({ name, x, y }) {
+    return (
+        <View style={[styles.landmark, { left: x - LANDMARK_WIDTH / 2, top: y - DOT / 2 }]}>
+            <View style={styles.dot} />
+            <Text variant="caption" numberOfLines={1} allowFontScaling={false}>
+                {name}
+            </Text>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
+    landmark: { position: 'absolute', width: LANDMARK_WIDTH, alignItems: 'center' },
+    dot: { width: DOT, height: DOT, borderRadius: DOT, backgroundColor: colors.link },
     name: { position: 'absolute', width: 300 },
     scale: {
         position: 'absolute',

@@ -12,7 +12,17 @@ const WHEEL_POINTS_A_DOUBLING = 300;
 const CLICK_AFTER_DRAG_MS = 100;
 
 /** A map with no tiles: area names and markers on a plain ground. It takes MapCanvas's props. */
-export default function PlainMap({ ref, initialCamera, size, city, markers = [], onSettle, onPress, zoomsByWheel }) {
+export default function PlainMap({
+    ref,
+    initialCamera,
+    size,
+    city,
+    landmarks,
+    markers = [],
+    onSettle,
+    onPress,
+    zoomsByWheel,
+}) {
     const { camera, change, glideTo } = useCamera(initialCamera, onSettle);
     const draggedUntil = useRef(0);
     useImperativeHandle(ref, () => ({ moveTo: glideTo }));
@@ -61,7 +71,7 @@ export default function PlainMap({ ref, initialCamera, size, city, markers = [],
                 onWheel={zoomsByWheel ? handleWheel : undefined}
                 style={[StyleSheet.absoluteFill, styles.map]}
             >
-                <PlainGround camera={camera} size={size} city={city} obstacles={placed} />
+                <PlainGround camera={camera} size={size} city={city} landmarks={landmarks} obstacles={placed} />
                 <Pressable
                     accessible={false}
                     tabIndex={-1}

@@ -9,6 +9,8 @@ import PermissionPrompt from '../PermissionPrompt';
 import Text from '../Text';
 import PlayMark from './PlayMark';
 
+const STAGES = { 0: 'Waiting…', 100: 'Finishing…' };
+
 const PERMISSIONS = {
     camera: { title: 'The camera is off for City Plans', message: 'Allow the camera to take a photo here.' },
     library: { title: 'Your library is off for City Plans', message: 'Allow access to choose from your library.' },
@@ -56,7 +58,7 @@ export default function UploadList({ uploader: { uploads, denied, problem, retry
 function Progress({ percent }) {
     return (
         <>
-            <Text variant="meta">{percent < 100 ? `Uploading… ${percent}%` : 'Finishing…'}</Text>
+            <Text variant="meta">{STAGES[percent] ?? `Uploading… ${percent}%`}</Text>
             <View role="progressbar" aria-label="Upload" aria-valuenow={percent} style={styles.track}>
                 <View style={[styles.done, { width: `${percent}%` }]} />
             </View>

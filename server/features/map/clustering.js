@@ -3,6 +3,8 @@ import { toRadians } from '@city-plans/rules/geo.js';
 const FINEST_CELLS_A_DEGREE = 2 ** 17;
 // Markers nearer than this share of a cell would overlap on the screen.
 const CROWDED = 0.8;
+// When there are few enough places for each to be a pin, they may stand this much closer.
+const SPARSE_DETAIL = 2;
 
 /** A box as ranges of longitude: two when it crosses the date line. */
 export const longitudeRanges = ({ west, east }) =>
@@ -71,7 +73,12 @@ function tallyCells(groups, box, { perLng, perLat }) {
  * `{lat, lng, count, bbox}` that keep clear of each other. Each position is counted in exactly one.
  */
 export function clusterPositions(groups, box, limit) {
-    const grid = gridFor(box, limit);
+    const markers = clusterOnGrid(groups, box, gridFor(box, limit));
+    const total = markers.reduce((sum, { count }) => sum + count, 0);
+    return total > limit ? markers : clusterOnGrid(groups, box, gridFor(box, limit * SPARSE_DETAIL));
+}
+
+function clusterOnGrid(groups, box, grid) {
     const { perLng, perLat } = grid;
     const cells = tallyCells(groups, box, grid);
 
