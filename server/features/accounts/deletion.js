@@ -27,9 +27,10 @@ async function closeVenues(ctx, ownerId) {
 /** The schema does most of this: a person's own rows go with them, and records that others need lose the link. */
 export const deleteAccount = (outerCtx, userId, choices) =>
     inTransaction(outerCtx, async (ctx) => {
+        // Venues before their owner, the order in which a booking takes them.
+        await closeVenues(ctx, userId);
         // Waits for the person's writes in flight, and holds off new ones.
         await ctx.db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
-        await closeVenues(ctx, userId);
         await forgetGuest(ctx, userId);
         await forgetBuyer(ctx, userId);
         await removeNoticesAbout(ctx, userId);

@@ -13,7 +13,7 @@ export function listOwnedVenues({ db }, { q, ...paging }) {
         .select(['venues.id', 'name', 'venues.city', 'address', 'venues.phone', 'status', 'verifiedAt'])
         .select(['displayName as ownerName', sql`coalesce(users.email, users.phone)`.as('ownerContact')])
         .where('ownerId', 'is not', null)
-        .$if(Boolean(q), (named) => named.where(sql`strpos(search_name, ${foldText(q)}) > 0`));
+        .$if(Boolean(q), (named) => named.where(sql`strpos(venues.search_name, ${foldText(q)}) > 0`));
     return selectPage(query, paging, ['venues.createdAt', 'venues.id']);
 }
 
