@@ -20,10 +20,11 @@ describe('a guest action', () => {
         await openApp({ route: 'Place', params: { id: items[0].id } });
         await press('Report this place');
         await screen.findByText('Create your account');
+        return items[0].id;
     }
 
     test('resumes after signing up by phone', async () => {
-        await startReport();
+        const placeId = await startReport();
         await press('Use phone instead');
         await fill({ Name: 'Eva Luna', 'Phone number': '+34 612 345 678' });
         await press('Send code');
@@ -34,7 +35,7 @@ describe('a guest action', () => {
         await press('Send report');
         await screen.findByText('Thank you. We will look into it.');
         const { items } = await (await signIn('operator')).get('/reports?limit=100');
-        expect(items.filter((report) => report.targetType === 'venue')).toHaveLength(1);
+        expect(items.filter((report) => report.targetId === placeId && report.reason === 'spam')).toHaveLength(1);
     });
 
     test('is dropped when sign-up is closed', async () => {
@@ -98,7 +99,10 @@ describe('what is stored for a person', () => {
         await closeApp();
         const key = accountKey('queries');
         const monthAgo = `$1:${Date.now() - 30 * DAY_MS}`;
-        await AsyncStorage.setItem(key, (await AsyncStorage.getItem(key)).replace(/("timestamp"|At"):\d{13}/g, monthAgo));
+        await AsyncStorage.setItem(
+            key,
+            (await AsyncStorage.getItem(key)).replace(/("timestamp"|At"):\d{13}/g, monthAgo),
+        );
         await setOnline(false);
         for (const _start of ['first', 'second']) {
             await openApp({ tab: 'Profile' });

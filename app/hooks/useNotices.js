@@ -1,3 +1,4 @@
+import { DAY_MS } from '@city-plans/rules/constants.js';
 import { useEffect } from 'react';
 import { useBanner } from '../context/BannerContext';
 import { useSession } from '../context/SessionContext';
@@ -24,14 +25,16 @@ export const openNotice = ({ data }) => openScreen(data?.screen ?? 'Notices', da
 // More than this at once would hold the top of the screen for too long.
 const MOST_BANNERS = 2;
 
-/** Drops a banner for each unread notice, once, whether it came live or while the app was closed. */
+const isNews = ({ createdAt }) => Date.now() - Date.parse(createdAt) < 7 * DAY_MS;
+
+/** Drops a banner for each recent unread notice, once, whether it came live or while the app was closed. */
 export function useNoticeBanners() {
     const { unread } = useNotices();
     const { showBanner } = useBanner();
     const [announced, setAnnounced, isLoaded] = usePreference(accountKey('announcedNotices'), []);
 
     useEffect(() => {
-        const fresh = unread.filter((notice) => !announced.includes(notice.id));
+        const fresh = unread.filter((notice) => isNews(notice) && !announced.includes(notice.id));
         if (!isLoaded || fresh.length === 0) return;
         setAnnounced(unread.map((notice) => notice.id));
 

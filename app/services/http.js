@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { API_URL } from '../config';
 import ApiError, { offlineError } from './ApiError';
-import { promptSignIn } from './signInPrompt';
+import { isPromptingSignIn, promptSignIn } from './signInPrompt';
 import { getToken, setToken } from './token';
 import { sendForm, sendJson } from './transport';
 
@@ -41,10 +41,11 @@ async function request(method, path, options) {
     const reply = await send(apiUrl(path, query), { ...options, method, headers });
     if (reply.status !== 401 || path.startsWith('/auth/')) return readReply(reply);
 
+    // A read never prompts a guest, or someone who has just signed out: closing the prompt would only bring it back.
+    const isGuestRead = method === 'GET' && !(token && (getToken() || isPromptingSignIn()));
     // A slow refusal of an old token must not end the session that has replaced it.
-    if (getToken() === token) setToken(null);
-    // A guest's reads never prompt, or closing the prompt would only bring it back.
-    if (background || (!token && method === 'GET')) return readReply(reply);
+    if (token && getToken() === token) setToken(null);
+    if (background || isGuestRead) return readReply(reply);
 
     const signedIn = getToken() !== null || (await promptSignIn(token ? 'signIn' : 'signUp'));
     if (!signedIn && method !== 'GET') throw new ApiError({ code: 'dismissed', message: 'Sign in first.' }, 401);

@@ -18,6 +18,7 @@ silence('error', /not wrapped in act|not configured to support act/);
 silence('warn', /Couldn't find the scrollable node handle/);
 
 afterEach(async () => {
+    jest.useRealTimers();
     await closeApp();
     onlineManager.setOnline(true);
     await setToken(null);

@@ -68,6 +68,7 @@ export function acceptInvitation(outerCtx, user, invitation, venue) {
         await notify(ctx, venue.ownerId, 'Invitation accepted', body, {
             screen: 'Staff',
             params: { venueId: venue.id },
+            about: user.id,
         });
     });
 }
