@@ -24,9 +24,9 @@ export function nearestTo(point, candidates) {
     return nearest;
 }
 
-/** "650 m", "1.2 km", "14 km": no more precise than a phone's position is. */
+/** "650 m", "1.2 km", "14 km": no more precise than a phone's position is, and never split over two lines. */
 export function formatDistance(km) {
     const metres = Math.max(10, Math.round(km * 100) * 10);
-    if (metres < 1000) return `${metres} m`;
-    return `${km < 10 ? Math.round(km * 10) / 10 : Math.round(km)} km`;
+    if (metres < 1000) return `${metres}\u00a0m`;
+    return `${km < 10 ? Math.round(km * 10) / 10 : Math.round(km)}\u00a0km`;
 }

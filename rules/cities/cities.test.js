@@ -23,5 +23,8 @@ test('ids are English names, and the larger of two namesakes keeps the plain one
 test('finds the nearest city and measures the way there', () => {
     assert.equal(nearestCity({ lat: 40.68, lng: -73.95 }).id, 'new-york');
     assert.equal(Math.round(distanceKm(findCity('madrid'), findCity('barcelona'))), 504);
-    assert.deepEqual([0, 0.648, 0.996, 1.24, 14.4].map(formatDistance), ['10 m', '650 m', '1 km', '1.2 km', '14 km']);
+    assert.deepEqual(
+        [0, 0.648, 0.996, 1.24, 14.4].map((km) => formatDistance(km).replace('\u00a0', ' ')),
+        ['10 m', '650 m', '1 km', '1.2 km', '14 km'],
+    );
 });

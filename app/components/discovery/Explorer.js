@@ -62,7 +62,7 @@ export default function Explorer() {
                         placeholder={isEvents ? 'Event or venue' : 'Place, cuisine or dish'}
                         value={text}
                         onChangeText={setText}
-                        onSubmitEditing={handleUseSearch}
+                        onSubmitEditing={isEvents ? undefined : handleUseSearch}
                         style={layout.fill}
                     />
                     {!isEvents && (
@@ -83,7 +83,8 @@ export default function Explorer() {
                 query={results}
                 renderItem={isEvents ? renderEvent : renderPlace}
                 padded={Boolean(isEvents)}
-                header={text ? null : <RecentSearches recent={recent} onPick={setText} bleed={isEvents} />}
+                gap={isEvents ? space.md : 0}
+                header={text || isEvents ? null : <RecentSearches recent={recent} onPick={setText} />}
                 empty={
                     <EmptyState
                         icon={SearchX}

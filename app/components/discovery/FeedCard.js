@@ -24,7 +24,7 @@ export default function FeedCard({ card, tag, status, onPress, children }) {
                 <View style={[layout.tight, styles.body]}>
                     {children}
                     <View style={[layout.wrap, styles.foot]}>
-                        <View style={layout.shrink}>{status}</View>
+                        {status}
                         <Reason card={card} />
                     </View>
                 </View>

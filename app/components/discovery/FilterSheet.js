@@ -30,7 +30,7 @@ function Refinements({ filters, onApply }) {
 
     return (
         <>
-            <View style={layout.tight}>
+            <View style={layout.stack}>
                 {Object.entries(CHOICES).map(([name, { label, any = 'Any', options }]) => (
                     <ChoiceField
                         key={name}

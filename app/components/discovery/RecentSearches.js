@@ -6,10 +6,10 @@ import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import Text from '../Text';
 
-export default function RecentSearches({ recent, onPick, bleed }) {
+export default function RecentSearches({ recent, onPick }) {
     if (recent.searches.length === 0) return null;
     return (
-        <ChipRow bleed={bleed} style={styles.row}>
+        <ChipRow style={styles.row}>
             <Text variant="label">Recent</Text>
             {recent.searches.map((text) => (
                 <Chip
@@ -26,5 +26,5 @@ export default function RecentSearches({ recent, onPick, bleed }) {
 }
 
 const styles = StyleSheet.create({
-    row: { marginTop: space.xs },
+    row: { marginVertical: space.xs },
 });
