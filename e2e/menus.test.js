@@ -75,7 +75,7 @@ test('an owner writes, reorders and deletes by hand', async () => {
     await button(page, 'Add item').click();
     await field(page, 'Name').fill('Vermut');
     await button(page, 'Save item').click();
-    await button(page, 'Sold out: Vermut').click();
+    await button(page, 'Available: Vermut').click();
     await page.getByRole('button', { name: 'Sold out: Vermut', pressed: true }).waitFor();
     await button(page, 'Reorder').click();
     await button(page, 'Move Vermut up').click();
@@ -116,10 +116,11 @@ test('a visitor searches a menu, filters by diet and hides an allergen', async (
     const { venue } = await openRestaurant(SPREADSHEET);
     const page = await world.open({ path: `/app/place/${venue.id}` });
     await button(page, 'See all 3').click();
+    await button(page, 'Search').click();
     await field(page, 'Search the menu').fill('JAMON');
     await seesNo(page, 'Gazpacho');
     await sees(page, 'Contains gluten, eggs, milk');
-    await button(page, 'Clear').click();
+    await button(page, 'Close search').click();
     await sees(page, 'No allergen information');
 
     await button(page, 'Vegan').click();

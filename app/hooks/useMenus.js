@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { queryClient } from '../services/queryClient';
-import { formFile } from '../services/documents';
+import { formFile } from '../services/uploads';
 import { useApiQuery, useWrite } from './useApi';
 
 export const useMenus = (venueId) => useApiQuery(['menus', venueId], `/venues/${venueId}/menus`);

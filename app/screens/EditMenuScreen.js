@@ -72,8 +72,9 @@ function MenuEditor({ navigation, venueId, menu, editing }) {
         </ActionBar>
     ) : (
         <ActionBar row>
-            <Button variant="secondary" title="Add section" onPress={handleAddSection} style={layout.fill} />
+            <Button small variant="secondary" title="Add section" onPress={handleAddSection} style={layout.fill} />
             <Button
+                small
                 title="Add item"
                 disabled={menu.sections.length === 0}
                 onPress={() => editItem({ sectionId: menu.sections.at(-1).id })}

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import OwnedVenue from '../components/business/OwnedVenue';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
@@ -24,6 +25,14 @@ import { countOf, joinFacts } from '../utils/words';
 
 export default function EditMenusScreen({ navigation, route }) {
     const { venueId } = route.params;
+    return (
+        <OwnedVenue venueId={venueId} title="Menus">
+            {() => <MenusOverview navigation={navigation} venueId={venueId} />}
+        </OwnedVenue>
+    );
+}
+
+function MenusOverview({ navigation, venueId }) {
     const query = useMenus(venueId);
     const { change, save, isChanging } = useMenuEditing(venueId);
     const [sheet, setSheet] = useState(null);

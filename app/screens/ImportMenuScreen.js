@@ -2,6 +2,7 @@ import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import ActionBar from '../components/ActionBar';
+import OwnedVenue from '../components/business/OwnedVenue';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import ImportPreview from '../components/menus/import/ImportPreview';
@@ -14,6 +15,14 @@ const LIMITS = `CSV, TSV or XLSX, up to ${MENU_LIMITS.fileBytes / 2 ** 20} MB an
 
 export default function ImportMenuScreen({ navigation, route }) {
     const { venueId } = route.params;
+    return (
+        <OwnedVenue venueId={venueId} title="Import a menu">
+            {() => <MenuImport navigation={navigation} venueId={venueId} />}
+        </OwnedVenue>
+    );
+}
+
+function MenuImport({ navigation, venueId }) {
     const { showBanner, showError } = useBanner();
     const [file, setFile] = useState(null);
 

@@ -6,7 +6,6 @@ import MenuLink from '../components/menus/MenuLink';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import { useMenus } from '../hooks/useMenus';
-import { layout } from '../styles';
 import { countItems } from '../utils/menus';
 import { formatAgo } from '../utils/time';
 import { joinFacts } from '../utils/words';
@@ -21,15 +20,14 @@ export default function MenuScreen({ route }) {
         .pop();
     const subtitle = venueName && joinFacts('Menu', updatedAt && `updated ${formatAgo(updatedAt)}`);
 
-    function renderMenus() {
-        if (menus.length > 0) return <MenuBrowser menus={menus} menuUrl={menuUrl} />;
-        if (menuUrl) return <MenuLink url={menuUrl} style={layout.gutter} />;
-        return <EmptyState icon={UtensilsCrossed} title="No menu yet" message="This place has not shared its menu." />;
-    }
+    if (menus.length > 0) return <MenuBrowser title={venueName} subtitle={subtitle} menus={menus} menuUrl={menuUrl} />;
 
+    const empty = (
+        <EmptyState icon={UtensilsCrossed} title="No menu yet" message="This place has not shared its menu." />
+    );
     return (
-        <Screen title={venueName ?? 'Menu'} subtitle={subtitle} scroll={false}>
-            <QueryState query={query}>{renderMenus}</QueryState>
+        <Screen title={venueName ?? 'Menu'} subtitle={subtitle}>
+            <QueryState query={query}>{() => (menuUrl ? <MenuLink url={menuUrl} /> : empty)}</QueryState>
         </Screen>
     );
 }

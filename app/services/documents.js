@@ -5,7 +5,3 @@ export async function pickDocument(type) {
     const { assets } = await getDocumentAsync({ type, base64: false });
     return assets?.[0] ?? null;
 }
-
-/** A picked file as a form takes it: a browser has the File itself, and a phone sends from its address. */
-export const formFile = ({ file, uri, mimeType }) =>
-    file ?? { uri, name: 'upload', type: mimeType ?? 'application/octet-stream' };

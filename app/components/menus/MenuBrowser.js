@@ -1,5 +1,7 @@
 import { filterSections } from '@city-plans/rules/menus/filter.js';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../styles';
@@ -8,6 +10,8 @@ import { formatAgo } from '../../utils/time';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import EmptyState from '../EmptyState';
+import IconButton from '../IconButton';
+import Screen from '../Screen';
 import SearchField from '../SearchField';
 import Segments from '../Segments';
 import Text from '../Text';
@@ -32,8 +36,9 @@ const sectionsOf = (menus) =>
         })),
     );
 
-/** A visitor's view of `menus`, none of which is empty. A search looks through them all. */
-export default function MenuBrowser({ menus, menuUrl }) {
+/** The visitor's screen for `menus`, none of which is empty. A search looks through them all. */
+export default function MenuBrowser({ menus, menuUrl, ...frame }) {
+    const [isSearchOpen, setSearchOpen] = useState(false);
     const [menuId, setMenuId] = useState(null);
     const [filters, setFilters] = useState(NO_FILTERS);
     const [seenId, setSeenId] = useState(null);
@@ -69,15 +74,31 @@ export default function MenuBrowser({ menus, menuUrl }) {
         if (first?.item && Date.now() - jumpedAt.current > JUMP_SETTLES_MS) setSeenId(first.item.section.id);
     }, []);
 
+    function handleToggleSearch() {
+        setSearchOpen(!isSearchOpen);
+        if (filters.search) handleFilter({ search: '' });
+    }
+
+    const searchButton = (
+        <IconButton
+            icon={isSearchOpen ? X : Search}
+            label={isSearchOpen ? 'Close search' : 'Search'}
+            onPress={handleToggleSearch}
+        />
+    );
+
     return (
-        <View style={layout.fill}>
+        <Screen {...frame} right={searchButton} scroll={false}>
             <View style={[styles.controls, layout.divider]}>
-                <SearchField
-                    label="Search the menu"
-                    value={filters.search}
-                    onChangeText={(search) => handleFilter({ search })}
-                    style={layout.gutter}
-                />
+                {isSearchOpen && (
+                    <SearchField
+                        autoFocus
+                        label="Search the menu"
+                        value={filters.search}
+                        onChangeText={(search) => handleFilter({ search })}
+                        style={layout.gutter}
+                    />
+                )}
                 {menus.length > 1 && !isSearching && (
                     <MenuTabs menus={menus} value={menu.id} onChange={(id) => showFromTop(() => setMenuId(id))} />
                 )}
@@ -112,7 +133,7 @@ export default function MenuBrowser({ menus, menuUrl }) {
                 }
             />
             {viewer}
-        </View>
+        </Screen>
     );
 }
 

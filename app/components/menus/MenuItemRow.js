@@ -9,6 +9,7 @@ import Text from '../Text';
 
 function MenuItemRow({ item, currency, onOpenPhoto }) {
     const { badge, detail } = describePrices(item.prices, currency);
+    const sizes = !item.soldOut && detail;
     const diets = describeDiets(item.diets);
 
     return (
@@ -26,12 +27,18 @@ function MenuItemRow({ item, currency, onOpenPhoto }) {
                     {item.soldOut && <Badge title="Sold out" tone="danger" style={styles.badge} />}
                     {!item.soldOut && badge !== '' && <Badge title={badge} tone="price" style={styles.badge} />}
                 </View>
-                {item.description ? <Text variant="meta">{item.description}</Text> : null}
-                {detail !== '' && !item.soldOut && (
-                    <Text variant="caption" color="warning">
-                        {detail}
-                    </Text>
-                )}
+                {item.description || sizes ? (
+                    <View style={styles.top}>
+                        <Text variant="meta" style={layout.fill}>
+                            {item.description}
+                        </Text>
+                        {sizes ? (
+                            <Text variant="caption" color="warning" style={styles.sizes}>
+                                {sizes}
+                            </Text>
+                        ) : null}
+                    </View>
+                ) : null}
                 <Text variant="caption">
                     {diets !== '' && (
                         <>
@@ -54,5 +61,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.md },
     top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
     badge: { maxWidth: '55%', paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radii.price },
+    sizes: { maxWidth: '55%', textAlign: 'right' },
     photo: { width: 64, height: 64, borderRadius: radii.slot },
 });

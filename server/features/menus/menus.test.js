@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { useTestServer } from '../../testing/testServer.js';
+import { workbook } from './import/testing/files.js';
 
 const server = useTestServer();
 
@@ -167,6 +168,23 @@ test('an import can replace a menu, and a dish that stays keeps its photo', asyn
     const other = await openRestaurant();
     const stray = `${other.url}/import/confirm?name=Mine&menuId=${menu.id}`;
     await assert.rejects(other.owner.upload(stray, FILE, 'carta.csv'), { status: 404 });
+});
+
+test('a workbook of 5,000 rows is saved whole, and a zip bomb is refused', async () => {
+    const { owner, url } = await openRestaurant();
+    const rows = Array.from({ length: 5000 }, (_, index) => [`Dish ${index}`, 9.5]);
+    const saved = await owner.upload(
+        `${url}/import/confirm?name=All`,
+        workbook({ Menu: [['Name', 'Price'], ...rows] }),
+        'a.xlsx',
+    );
+    assert.deepEqual(
+        namesOf(itemsOf(saved)),
+        rows.map(([name]) => name),
+    );
+
+    const bomb = workbook({ Menu: ' '.repeat(6 * 1024 * 1024) });
+    await assert.rejects(owner.upload(`${url}/import`, bomb, 'a.xlsx'), { status: 413, code: 'too_large' });
 });
 
 test('an import needs a file within the limit', async () => {

@@ -4,7 +4,7 @@ import { invalid } from '../../errors.js';
 import { anyone, ownerOf } from '../../http/access.js';
 import { requireVenue } from '../venues/service.js';
 import * as editing from './editing.js';
-import { readMenuFile } from './import/readMenuFile.js';
+import { readMenuAside } from './import/readMenuAside.js';
 import { tooLarge, unreadable } from './import/refusals.js';
 import { menusOf } from './service.js';
 import { importPreview, menuList } from './shapes.js';
@@ -34,7 +34,7 @@ async function receiveFile(request) {
 
 async function readUpload({ request, venue, query }) {
     const roles = Object.fromEntries(query.roles.split(',').map((pair) => pair.split(':')));
-    return readMenuFile(await receiveFile(request), { currency: venue.currency, roles });
+    return readMenuAside(await receiveFile(request), { currency: venue.currency, roles });
 }
 
 // The file is sent again to confirm, so that the server keeps nothing in between and saves exactly what it showed.

@@ -1,3 +1,5 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
@@ -60,14 +62,16 @@ function SectionRow({ row: { section, index }, menu, editing, isOrdering, onEdit
 
 function ItemRow({ row: { section, item, index }, menu, editing, isOrdering, onEditItem }) {
     const { id, name, soldOut } = item;
+    const state = soldOut ? 'Sold out' : 'Available';
     const price = describePrices(item.prices, menu.currency).badge || 'No price';
     const handleMove = (ids) => editing.change('orderItems', { id: section.id, ids });
     const controls = isOrdering ? (
         <MoveButtons rows={section.items} index={index} name={name} busy={editing.isChanging} onMove={handleMove} />
     ) : (
         <Chip
-            title="Sold out"
-            label={`Sold out: ${name}`}
+            icon={soldOut ? Ban : Check}
+            title={state}
+            label={`${state}: ${name}`}
             selected={soldOut}
             onPress={() => editing.change('markSoldOut', { id, soldOut: !soldOut })}
         />

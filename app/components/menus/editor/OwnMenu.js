@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMenus } from '../../../hooks/useMenus';
+import OwnedVenue from '../../business/OwnedVenue';
 import EmptyState from '../../EmptyState';
 import QueryState from '../../QueryState';
 import Screen from '../../Screen';
@@ -8,10 +9,14 @@ import Screen from '../../Screen';
 export default function OwnMenu({ venueId, menuId, children }) {
     const query = useMenus(venueId);
     const menu = query.data?.items.find(({ id }) => id === menuId);
-    if (menu) return children(menu);
-    return (
+    const missing = (
         <Screen title="Menu">
             <QueryState query={query}>{() => <EmptyState icon={SearchX} title="This menu was deleted" />}</QueryState>
         </Screen>
+    );
+    return (
+        <OwnedVenue venueId={venueId} title="Menu">
+            {() => (menu ? children(menu) : missing)}
+        </OwnedVenue>
     );
 }

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useImportConfirmation, useImportPreview } from '../../../hooks/useMenus';
-import { layout } from '../../../styles';
+import { layout, space } from '../../../styles';
 import { countItems, toMenuRows } from '../../../utils/menus';
 import { countOf } from '../../../utils/words';
 import ActionBar from '../../ActionBar';
@@ -77,8 +77,17 @@ export default function ImportPreview({ venueId, file, onPickAgain, onSaved }) {
 
     return (
         <Screen {...frame} scroll={false} footer={footer}>
-            <MenuList rows={rows} currency={preview.currency} ListHeaderComponent={header} />
+            <MenuList
+                rows={rows}
+                currency={preview.currency}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.header}
+            />
             {isSaving && <SaveImportSheet venueId={venueId} onSave={handleSave} onClose={() => setSaving(false)} />}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    header: { paddingVertical: space.sm },
+});

@@ -10,10 +10,20 @@ import { tooManyRows, unreadable } from './refusals.js';
 const SEPARATORS = ['\t', ';', '|', ',', ':', '~', '^'];
 const SAMPLE_CHARACTERS = 20_000;
 const SAMPLE_ROWS = 80;
+const LINE_FEED = 0x0a;
 // Empty lines do not count as rows, but they are not free to read either.
 const MOST_LINES = 4 * MENU_LIMITS.items;
 
 const notText = () => unreadable('This file is not a spreadsheet. Choose a CSV, TSV or XLSX file.');
+
+/** Judged before decoding, which is the slow part. The margin allows for line breaks inside cells. */
+function hasFarTooManyLines(bytes) {
+    let lines = 0;
+    for (let at = bytes.indexOf(LINE_FEED); at >= 0; at = bytes.indexOf(LINE_FEED, at + 1)) {
+        if (++lines > 2 * MOST_LINES) return true;
+    }
+    return false;
+}
 
 function decode(bytes) {
     try {
@@ -46,6 +56,7 @@ function chooseSeparator(text) {
 
 /** A CSV or TSV file as one sheet: `{rows, separator}`. */
 export function readDelimited(bytes) {
+    if (hasFarTooManyLines(bytes)) throw tooManyRows();
     const decoded = decode(bytes).replace(/\r\n?/g, '\n');
     if (decoded.slice(0, SAMPLE_CHARACTERS).match(/[^\P{Cc}\s]/gu)?.length > 8) throw notText();
 

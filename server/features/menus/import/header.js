@@ -55,6 +55,8 @@ export function classifyHeader(text) {
     return role ? { role, strength, words } : null;
 }
 
+export const countsMinorUnits = (header) => mentions(headerWords(header), known.MINOR_UNITS);
+
 /** What tells one price column from another: "Price (large) €" gives "large". */
 export function priceLabelOf(header) {
     const parts = takeCurrencyMarks(header).rest.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');

@@ -1,7 +1,7 @@
 import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import { cellAt } from './cells.js';
 import { takeCurrencyMarks } from './currencies.js';
-import { priceLabelOf } from './header.js';
+import { countsMinorUnits, priceLabelOf } from './header.js';
 import { readAllergens, readDiets, readSoldOut } from './labels.js';
 import { endsInPrice } from './outline.js';
 import { scanPrice, settlePrice } from './prices.js';
@@ -22,9 +22,17 @@ export function scanEntry({ row, priceColumns }, table) {
     return priceColumns.map(({ index, header }) => {
         const cell = cellAt(row, index);
         const scan = scanPrice(cell);
+        const inMinorUnits = /^\d{1,10}$/.test(cell.text) && countsMinorUnits(header);
         const stated = takeCurrencyMarks(`${header} ${textWithRole(row, table, 'currency')}`).marks;
         const marks = scan.marks.length === 0 && scan.amounts?.length > 0 ? stated : scan.marks;
-        return { ...scan, marks, index, text: cell.text, label: priceColumns.length > 1 ? priceLabelOf(header) : '' };
+        return {
+            ...scan,
+            inMinorUnits,
+            marks,
+            index,
+            text: cell.text,
+            label: priceColumns.length > 1 ? priceLabelOf(header) : '',
+        };
     });
 }
 

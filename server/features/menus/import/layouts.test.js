@@ -31,6 +31,8 @@ test('codes, costs and old prices are left out', async () => {
     await reads('Code;Description;Preis alt;Preis neu\nA1;Soup;5;6\nA2;Cake;3;4', 'null: Soup 600, Cake 400');
 });
 
+test('a column that counts in cents is not read as euros', () => reads('name,price_cents\nSoup,650', 'null: Soup 650'));
+
 test('a file with no header, or an unfamiliar one, is read from its cells', async () => {
     await reads('Gazpacho;6,5\nPizza;9', 'null: Gazpacho 650, Pizza 900');
     await reads('Pizza,9\nWine,4', 'null: Pizza 900, Wine 400');

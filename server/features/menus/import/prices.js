@@ -109,14 +109,15 @@ function explain(fault, text, number, currency) {
 }
 
 /** A scanned cell as `{prices: [{label, priceMinor}]}`, or `{problem}`. */
-export function settlePrice({ amounts, marks, text }, { currency, decimalMark }) {
+export function settlePrice({ amounts, marks, text, inMinorUnits }, { currency, decimalMark }) {
     if (!amounts) return { problem: explain('unreadable', text) };
     if (marks.some((mark) => !mark.includes(currency))) {
         return { problem: `The price "${text}" is not in ${currency}, the currency of this menu.` };
     }
     const prices = [];
     for (const { number, label } of amounts) {
-        const { minor, fault } = readNumber(number, currency, decimalMark);
+        const amount = inMinorUnits ? number / 10 ** currencyDecimals(currency) : number;
+        const { minor, fault } = readNumber(amount, currency, decimalMark);
         if (fault) return { problem: explain(fault, text, number, currency) };
         prices.push({ label, priceMinor: minor });
     }

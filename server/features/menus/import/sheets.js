@@ -5,6 +5,8 @@ import { readWorkbook } from './workbook.js';
 
 const startsWith = (bytes, signature) => bytes.toString('latin1', 0, signature.length) === signature;
 
+export const isZipped = (bytes) => startsWith(bytes, 'PK\x03\x04');
+
 /** A file's bytes as `[{name?, separator?, rows}]`. Its kind is judged from the content, never from its name. */
 export async function readSheets(bytes) {
     if (bytes.length > MENU_LIMITS.fileBytes) throw tooLarge();
@@ -15,5 +17,5 @@ export async function readSheets(bytes) {
     if (startsWith(bytes, '\xd0\xcf\x11\xe0')) {
         throw unreadable('This is an old or password-protected Excel file. Save it as XLSX or CSV and try again.');
     }
-    return startsWith(bytes, 'PK\x03\x04') ? readWorkbook(bytes) : [readDelimited(bytes)];
+    return isZipped(bytes) ? readWorkbook(bytes) : [readDelimited(bytes)];
 }

@@ -1,11 +1,11 @@
 import { vocabulary } from './vocabulary.js';
 
 export const YES = vocabulary(
-    'x y yes true 1 si sim oui ja j tak ano igen da evet kylla ναι да так wahr verdadero vrai',
+    'x y t yes true 1 si sim oui ja j tak ano igen da evet kylla ναι да так wahr verdadero vrai',
 );
 
 export const NO = vocabulary(
-    'n no false 0 nao non nein nee nej nei nie ne nem nu hayir ei όχι нет ні falsch falso faux',
+    'n f no false 0 nao non nein nee nej nei nie ne nem nu hayir ei όχι нет ні falsch falso faux',
 );
 
 export const NONE = vocabulary(`

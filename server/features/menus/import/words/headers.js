@@ -55,6 +55,9 @@ export const NOT_THE_PRICE = vocabulary(`
     costo sin_iva neto antigo custo sem_iva ancien achat ht vecchio acquisto alt alter ek netto einkaufspreis
     nettopreis oud inkoopprijs stara zakupu`);
 
+/** A till's export may count in these. */
+export const MINOR_UNITS = vocabulary('cents cent pence minor centimos centavos centimes centesimi');
+
 export const SIZE = vocabulary(`
     size portion serving variant variation volume tamano formato mida tamanho porcao taille format contenance
     dimensione porzione grosse groesse menge maat formaat storrelse storlek koko rozmiar porcja velikost meret
