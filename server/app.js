@@ -16,6 +16,9 @@ function compileOnFirstUse({ schema }) {
     return (value) => (serialize ??= compileSerializer(schema))(value);
 }
 
+/** The route's pattern, not its URL, which can hold a position, a search or a calendar file's token. */
+const describeRequest = ({ method, routeOptions }) => ({ method, route: routeOptions.url });
+
 /** Many clients label every request as JSON, also those with no body. */
 function acceptEmptyJson(app) {
     const parse = app.getDefaultJsonParser('error', 'error');
@@ -27,7 +30,7 @@ function acceptEmptyJson(app) {
 /** Builds the HTTP app and its background worker. Nothing listens or runs until the caller says so. */
 export async function buildApp({ config, database, clock, adapters }) {
     const app = Fastify({
-        logger: { level: config.logLevel, serializers: { err: describeError } },
+        logger: { level: config.logLevel, serializers: { err: describeError, req: describeRequest } },
         trustProxy: config.trustProxy && ((_address, hop) => hop === 0),
         bodyLimit: 256 * 1024,
         requestTimeout: 10 * 60_000,

@@ -39,7 +39,15 @@ jest.mock('expo-secure-store', () => {
         deleteItemAsync: async (key) => void secrets.delete(key),
     };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+    const { createHash, randomUUID } = require('node:crypto');
+    const digestStringAsync = async (algorithm, text) => createHash(algorithm).update(text).digest('hex');
+    return { randomUUID, digestStringAsync, CryptoDigestAlgorithm: { SHA256: 'sha256' } };
+});
+jest.mock('expo-camera', () => ({
+    CameraView: mockView('camera'),
+    useCameraPermissions: () => [{ granted: true, status: 'granted' }, jest.fn()],
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({
     getCalendars: () => [{ uses24hourClock: true }],

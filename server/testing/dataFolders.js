@@ -29,8 +29,11 @@ function fingerprint(folders) {
 async function prepare(env, demoCity) {
     const config = readConfig(env, 'demo');
     const database = await openDatabase(config);
-    if (demoCity) await seedDemo({ config, database, clock: systemClock });
-    await database.close();
+    try {
+        if (demoCity) await seedDemo({ config, database, clock: systemClock });
+    } finally {
+        await database.close();
+    }
 }
 
 /** A data folder to copy, made once for the code as it stands. The demo city is dated, so its copy lasts an hour. */

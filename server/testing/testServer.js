@@ -15,12 +15,12 @@ export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 export { everyDay } from './fixtures.js';
 
 /**
- * The real server on a throwaway database. Its clock stands at `now`, and background work waits for `runJobs`.
+ * The real server on a throwaway database, or on `data` that a test made itself. Its clock stands at `now`, and background work waits for `runJobs`.
  * With `live` it runs as in production instead: real time, its worker on, and listening at `server.url`.
  */
 export async function startTestServer(options = {}) {
     const { mode = 'demo', live = false, demoCity = false, now = live || demoCity ? new Date() : TEST_NOW } = options;
-    const data = await throwawayData({ demoCity });
+    const data = options.data ?? (await throwawayData({ demoCity }));
     const config = readConfig({ LOG_LEVEL: 'error', ...data.env, ...options.env }, mode);
     const database = await openDatabase(config);
     const clock = movableClock(now, { running: live });
