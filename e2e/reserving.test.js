@@ -4,6 +4,7 @@ import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { openRestaurant, table } from '../server/testing/bookings.js';
 import { everyDay } from '../server/testing/testServer.js';
 import { toLocal } from '../server/time/zone.js';
+import { button, fill, openTab, press, see } from './support/actions.js';
 import { SMALL_PHONE } from './support/browser.js';
 import { snap, useWorld } from './support/world.js';
 
@@ -11,17 +12,6 @@ const world = useWorld();
 const ONE_TABLE = { tables: [table('1', 1, 4)], instant: true };
 
 const inDays = (days) => addDays(toLocal(world.server.clock.now(), 'Europe/Madrid').slice(0, 10), days);
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const see = (page, text) =>
-    page
-        .getByText(text, { exact: typeof text === 'string' })
-        .filter({ visible: true })
-        .first()
-        .waitFor();
-
-async function press(page, ...names) {
-    for (const name of names) await button(page, name).last().click();
-}
 
 async function setUp(booking, details) {
     const restaurant = await openRestaurant(world.server, booking, details);
@@ -37,7 +27,7 @@ async function setUp(booking, details) {
 
 async function openInbox(owner) {
     const page = await world.open({ as: owner });
-    await page.getByRole('tab', { name: 'Business' }).click();
+    await openTab(page, 'Business');
     await see(page, /^Requests/);
     return page;
 }
@@ -112,6 +102,17 @@ describe('reserving in the browser', () => {
         await see(diner, 'By the window');
     });
 
+    test('a retry after a lost answer makes one reservation', async () => {
+        const { ana, openSheet } = await setUp();
+        const diner = await openSheet();
+        await diner.route('**/reservations', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+        await press(diner, '21:00', /^Reserve for 2/);
+        await diner.getByRole('dialog').getByRole('alert').waitFor();
+        await press(diner, /^Reserve for 2/);
+        await see(diner, 'Requested');
+        assert.equal((await ana.get('/reservations')).items.length, 1);
+    });
+
     test('a full day offers the next with room, and a large party the phone', async () => {
         const { reserve, openSheet } = await setUp(ONE_TABLE, { hours: everyDay(['21:00', '22:00']) });
         await reserve(await world.server.signUp('Ben'));
@@ -151,9 +152,7 @@ describe('reserving in the browser', () => {
         await press(book, 'Next day');
         await see(book, /Tomorrow/);
         await press(book, 'Add a booking');
-        await book.getByLabel('Name', { exact: true }).fill('Leo Marín');
-        await book.getByLabel('Time', { exact: true }).fill('21:15');
-        await snap(book, 'reserving phone booking');
+        await fill(book, { Name: 'Leo Marín', Time: '21:15' });
         await press(book, 'Add to the book');
         await see(book, 'Table 1');
 

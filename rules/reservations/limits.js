@@ -11,6 +11,9 @@ export const STAY_MINUTES = { min: 15, max: 480 };
 export const MAX_LAST_SLOT_MINUTES = 240;
 export const MAX_ARRIVALS = 1000;
 
+/** How far from the time that someone wants a slot still counts as near it. */
+export const SEARCH_REACH_MINUTES = 120;
+
 /** How long before its start a diner can still change or cancel a reservation. */
 export const CANCEL_CUTOFF_MS = HOUR_MS;
 

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../constants.js';
 import { covers, kitchenOpeningsOn, openingsOn } from '../hours/schedule.js';
 import { addDays, DAY_MINUTES, mergeRanges, minuteOf } from '../hours/wallClock.js';
-import { SLOT_MINUTES } from './limits.js';
+import { SEARCH_REACH_MINUTES, SLOT_MINUTES } from './limits.js';
 
 /*
  * An evening is the date on which an opening began, lunch included. Its minutes count from that date's midnight,
@@ -45,13 +46,16 @@ export function eveningAt(schedule, { date, time }) {
     return covers(openingsOn(schedule, eve), minuteOf(time) + DAY_MINUTES) ? eve : date;
 }
 
-/** Up to three slots nearest to a time, in time order. Of two as near, the earlier wins. */
+const isNear = (offsetMs) => Math.abs(offsetMs) <= SEARCH_REACH_MINUTES * MINUTE_MS;
+
+/** Up to three slots nearest to a time, in time order. Lunch is offered for dinner only when nothing is near. */
 export function nearestSlots(slots, { date, time }) {
     const wanted = Date.parse(`${date}T${time}Z`);
     return slots
         .map((slot) => ({ slot, offset: Date.parse(`${slot.date}T${slot.time}Z`) - wanted }))
         .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset) || a.offset - b.offset)
         .slice(0, 3)
+        .filter(({ offset }, _, [nearest]) => isNear(offset) || !isNear(nearest.offset))
         .sort((a, b) => a.offset - b.offset)
         .map(({ slot }) => slot);
 }

@@ -36,6 +36,8 @@ create table reservations (
     guest_phone text,
     -- Counts the diner's changes, so that an owner never accepts a time that they have not seen.
     revision int not null default 1,
+    -- The confirmed date, time and party that a change is waiting to replace.
+    changed_from jsonb,
     requested_at timestamptz not null,
     remind_at timestamptz,
     created_at timestamptz not null,

@@ -26,8 +26,14 @@ const stayOf = ({ table, startsAt, endsAt }) => ({
 function tableOptions(reservation, { tables, items }) {
     const stays = items.filter((other) => isActive(other) && other.id !== reservation.id).map(stayOf);
     const free = freeTables({ tables, stays }, stayOf(reservation));
+    const fitting = free.filter(
+        ({ id, maxSeats }) => maxSeats >= reservation.partySize || id === reservation.table?.id,
+    );
     return [
-        ...free.map(({ id, name, maxSeats }) => ({ value: id, label: `${name} (seats ${maxSeats})` })),
+        ...(fitting.length > 0 ? fitting : free).map(({ id, name, maxSeats }) => ({
+            value: id,
+            label: `${name} · seats ${maxSeats}`,
+        })),
         { value: null, label: 'No table' },
     ];
 }

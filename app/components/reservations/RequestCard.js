@@ -13,7 +13,7 @@ import GuestDetails from './GuestDetails';
 import ReasonForm from './ReasonForm';
 
 export default function RequestCard({ reservation, now }) {
-    const { id, guest, partySize, startsLocal, table, revision, answerDueAt } = reservation;
+    const { id, guest, partySize, startsLocal, table, revision, answerDueAt, changedFrom } = reservation;
     const [isDeclining, setDeclining] = useState(false);
     const accept = useReservationAction(id, 'accept', { success: `${guest.name} is confirmed` });
     const closeSheet = () => setDeclining(false);
@@ -30,6 +30,11 @@ export default function RequestCard({ reservation, now }) {
                             table && `Table ${table.name}`,
                         )}
                     </Text>
+                    {changedFrom && (
+                        <Text variant="meta" color="warning">
+                            {`A change from ${formatDateTime(`${changedFrom.date}T${changedFrom.time}`)}, ${countOf(changedFrom.partySize, 'guest')}`}
+                        </Text>
+                    )}
                 </View>
                 {now >= Date.parse(answerDueAt) && <Badge title="Overdue" tone="warning" />}
             </View>

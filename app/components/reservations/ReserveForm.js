@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useReservations, useSlots } from '../../hooks/useReservations';
-import { layout } from '../../styles';
 import { addDays, formatDate, formatTime, wallClock } from '../../utils/time';
 import Button from '../Button';
 import Form from '../Form';
@@ -39,8 +38,10 @@ function actionFor(slot, day, partySize, changing) {
 }
 
 function termsFor(slot, { instant }, changing) {
-    const byHand = changing ? 'A new time or party goes back to the venue to confirm.' : 'The venue will confirm.';
-    const answer = instant ? 'Confirmed instantly.' : byHand;
+    if (changing && !instant) {
+        return 'The venue confirms a new time or party. If it declines, a confirmed booking is put back while its table is free.';
+    }
+    const answer = instant ? 'Confirmed instantly.' : 'The venue will confirm.';
     if (!slot) return answer;
     return slot.cancelUntilLocal
         ? `${answer} Cancel until ${formatTime(slot.cancelUntilLocal)}.`
@@ -57,7 +58,7 @@ function Choices({ venueId, changing, onOpenBooking }) {
 
     const day = query.data;
     const shownDate = evening ?? day?.date;
-    const isCurrent = Boolean(day) && !query.isPlaceholderData;
+    const isCurrent = day?.date === shownDate && day?.partySize === values.partySize;
     const free = day?.items.filter((slot) => slot.available) ?? [];
     const chosen = free.find(({ date, time }) => date === values.date && time === values.time);
     const held = upcoming.find(
@@ -97,14 +98,16 @@ function Choices({ venueId, changing, onOpenBooking }) {
             )}
             <QueryState query={query.isPaused && !isCurrent ? { ...query, data: undefined } : query} compact>
                 {() => (
-                    <View aria-busy={!isCurrent} style={[layout.stack, !isCurrent && styles.loading]}>
+                    <View aria-busy={!isCurrent} style={!isCurrent && styles.loading}>
                         <DaySlots day={day} chosen={chosen} onChoose={handleSlot} onChangeDay={handleDay} />
                     </View>
                 )}
             </QueryState>
             {isGone && (
                 <>
-                    {!status && <Note tone="warning">{`${formatTime(values.time)} isn't free for this party.`}</Note>}
+                    {!status && (
+                        <Note tone="warning">{`${formatTime(values.time)} isn't available for this party on this day.`}</Note>
+                    )}
                     <SlotGrid title="Nearest times" slots={nearestSlots(free, values)} onChoose={handleSlot} />
                 </>
             )}

@@ -14,6 +14,7 @@ const TO_VENUE = {
 const TO_GUEST = {
     confirmed: 'Reservation confirmed',
     declined: 'Reservation declined',
+    changeDeclined: 'Change declined: your booking stands',
     cancelledByVenue: 'Reservation cancelled by the venue',
     noShow: 'Marked as a no-show',
     reminder: 'Your reservation is coming up',

@@ -1,8 +1,9 @@
 import { hasStarted, isActive } from '@city-plans/rules/reservations/status.js';
-import { conflict } from '../../errors.js';
+import { conflict, Refusal } from '../../errors.js';
 import { announce } from './announce.js';
 import { withReservation } from './locks.js';
 import { updateReservation } from './queries.js';
+import { takeSlot } from './takeSlot.js';
 import { reminderTime } from './timed.js';
 import { cancelUntil } from './view.js';
 
@@ -41,13 +42,34 @@ export const acceptReservation = (outerCtx, found, { revision }) =>
             throw conflict('request_changed', 'The guest has just changed this request. Check it, then accept.');
         }
         const remindAt = reminderTime(venue, reservation, ctx.now);
-        return record(ctx, venue, reservation, { status: 'confirmed', remindAt }, 'confirmed');
+        return record(ctx, venue, reservation, { status: 'confirmed', remindAt, changedFrom: null }, 'confirmed');
     });
 
+/** The slot that was confirmed before a change, if there was one and it can still be had. */
+async function formerSlot(ctx, venue, { id, userId, changedFrom }) {
+    try {
+        return changedFrom && (await takeSlot(ctx, venue, userId, changedFrom, id));
+    } catch (error) {
+        if (error instanceof Refusal) return null;
+        throw error;
+    }
+}
+
+/** Declining a change puts back the booking that the venue had confirmed. */
 export const declineReservation = (outerCtx, found, { reason }) =>
-    moveTo('declined', outerCtx, found, (ctx, venue, reservation) => {
+    moveTo('declined', outerCtx, found, async (ctx, venue, reservation) => {
         if (reservation.status !== 'requested') throw wrongStatus(reservation);
-        return record(ctx, venue, reservation, { status: 'declined', reason }, 'declined');
+        const former = await formerSlot(ctx, venue, reservation);
+        if (!former) return record(ctx, venue, reservation, { status: 'declined', reason }, 'declined');
+
+        const restored = await updateReservation(ctx, reservation.id, {
+            ...former,
+            status: 'confirmed',
+            remindAt: reminderTime(venue, former, ctx.now),
+            changedFrom: null,
+            revision: reservation.revision + 1,
+        });
+        return announce(ctx, venue, { ...restored, reason }, 'changeDeclined');
     });
 
 /** Cancels an active reservation, with a notice to the other party. The caller holds the venue. */

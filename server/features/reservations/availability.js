@@ -1,14 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@city-plans/rules/constants.js';
 import { addDays, DAY_MINUTES, localAt, minuteOf } from '@city-plans/rules/hours/wallClock.js';
-import { DAYS_AHEAD } from '@city-plans/rules/reservations/limits.js';
+import { DAYS_AHEAD, SEARCH_REACH_MINUTES } from '@city-plans/rules/reservations/limits.js';
 import { eveningAt, nearestSlots, slotMinutesOn } from '@city-plans/rules/reservations/slots.js';
 import { findRoom, partyProblem } from '@city-plans/rules/reservations/tables.js';
 import { toInstant, toLocal, whenClockReaches } from '../../time/zone.js';
 import { loadFloor, loadFloors } from './queries.js';
 import { cancelUntil } from './view.js';
 
-/** How far from the time asked for a table search still counts a free slot. */
-export const SEARCH_REACH_MINUTES = 120;
+export { SEARCH_REACH_MINUTES };
+
 const DAYS_A_LOOK = 7;
 
 export const todayAt = (venue, now) => toLocal(now, venue.zone).slice(0, 10);
@@ -87,7 +87,7 @@ export async function listSlots(ctx, venue, user, { date, time, partySize, chang
         firstDate: firstEveningAt(venue, now),
         lastDate: lastEveningAt(venue, now),
     };
-    const frame = { ...days, venue, instant: venue.confirmsInstantly, nextCursor: null, nextDate: null };
+    const frame = { ...days, venue, partySize, instant: venue.confirmsInstantly, nextCursor: null, nextDate: null };
     if (venueProblem(venue)) return { ...frame, date: date ?? days.today, items: [], problem: venueProblem(venue) };
 
     const party = { partySize, exceptId: await ownReservationId(ctx, changing, user) };

@@ -10,7 +10,7 @@ import { publishUpdate } from './announce.js';
 import { todayAt } from './availability.js';
 import { withReservation, withVenue } from './locks.js';
 import { insertReservation, loadFloor, tablesOf, updateReservation } from './queries.js';
-import { requireStart } from './reserve.js';
+import { requireStart } from './takeSlot.js';
 import { selectReservations, toView } from './view.js';
 
 const MAX_DAYS_AHEAD = 365;

@@ -8,7 +8,7 @@ import {
 import { isActive } from '@city-plans/rules/reservations/status.js';
 import { conflict } from '../../errors.js';
 import { anyone, authorOf, authorOrOwnerOf, member } from '../../http/access.js';
-import { boolean, instant, object, page, string } from '../../http/shapes.js';
+import { boolean, instant, integer, object, page, string } from '../../http/shapes.js';
 import { calendarLink, offerCalendarFile } from '../calendar/service.js';
 import { requireVenue } from '../venues/service.js';
 import { cancelReservation } from './answers.js';
@@ -22,6 +22,7 @@ const slot = object({ date: string, time: string, startsAt: instant, available: 
 
 const slots = page(slot, {
     date: string,
+    partySize: integer,
     today: string,
     firstDate: string,
     lastDate: string,

@@ -25,7 +25,8 @@ describe('running the book', () => {
         assert.deepEqual([idsOf(inbox), inbox.total], [[early.id, late.id], 2]);
         assert.deepEqual(inbox.items[0].guest, { name: 'Ana Ruiz', phone: null, email: ana.email });
 
-        for (const _repeat of [1, 2]) assert.equal((await act(owner, early, 'accept')).status, 'confirmed');
+        await act(owner, early, 'accept');
+        assert.equal((await act(owner, early, 'accept')).status, 'confirmed');
         await act(owner, late, 'decline', { reason: 'Private party' });
         await assert.rejects(act(owner, late, 'accept'), { code: 'wrong_status' });
         await server.runJobs();
@@ -85,6 +86,21 @@ describe('running the book', () => {
         assert.equal(changed.status, 'requested');
         await assert.rejects(act(owner, seen, 'accept', { revision: seen.revision }), { code: 'request_changed' });
         assert.equal((await act(owner, seen, 'accept', { revision: changed.revision })).status, 'confirmed');
+    });
+
+    test('a declined change puts the confirmed booking back, unless its table has gone since', async () => {
+        const { reserve, owner } = await openRestaurant(server, { ...ONE_TABLE, instant: false });
+        const booked = await act(owner, await reserve(ana), 'accept');
+        const change = (time) => ana.patch(`/reservations/${booked.id}`, { time, partySize: 4 });
+        await change('13:00');
+        assert.deepEqual((await change('14:00')).changedFrom, { date: TOMORROW, time: '21:00', partySize: 2 });
+        const { status, time, partySize } = await act(owner, booked, 'decline');
+        assert.deepEqual([status, time, partySize], ['confirmed', '21:00', 2]);
+        assert.equal((await noticeTitles(ana)).at(-1), 'Change declined: your booking stands');
+
+        await change('13:00');
+        await reserve(ben);
+        assert.equal((await act(owner, booked, 'decline')).status, 'declined');
     });
 
     test('a request unanswered at its start is declined with "no answer", and frees its table at once', async () => {

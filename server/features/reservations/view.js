@@ -21,6 +21,7 @@ export const reservationShape = object({
     reason: string,
     cancelledBy: string,
     revision: integer,
+    changedFrom: object({ date: string, time: string, partySize: integer }),
     answerDueAt: instant,
     cancelUntilAt: instant,
     cancelUntilLocal: string,
