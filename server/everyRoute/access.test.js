@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { loadRoutes } from '../features/index.js';
 import { anyone, member } from '../http/access.js';
 import { mountRoute } from '../http/mountRoute.js';
-import { addImportedPlace } from '../testing/importedPlace.js';
 import { useRehearsal } from '../testing/rehearsal.js';
 import { nameOf, sampleInput, sampleRows, toRequest } from '../testing/sampleRequests.js';
 
@@ -13,7 +12,12 @@ let people, rows;
 const stage = useRehearsal(async (server) => {
     const [owner, rival] = [await server.signIn('owner'), await server.signUp('Rival Owner')];
     await server.openVenue(rival);
-    const imported = await addImportedPlace(server, { name: 'Unclaimed Bar' });
+    const imported = await server.openVenue(rival);
+    await server.db
+        .updateTable('venues')
+        .set({ ownerId: null, osmId: 'node/1' })
+        .where('id', '=', imported.id)
+        .execute();
     await rival.post(`/venues/${imported.id}/claims`, { evidence: 'My name is on the licence.' });
     rows = await sampleRows(server, owner);
 
