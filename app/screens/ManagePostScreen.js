@@ -3,28 +3,31 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import PagedList from '../components/PagedList';
+import OwnedPost from '../components/posts/OwnedPost';
 import PostMenu from '../components/posts/PostMenu';
 import PostRow from '../components/posts/PostRow';
 import SalesNote from '../components/posts/SalesNote';
-import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import SectionHeading from '../components/SectionHeading';
 import OrderRow from '../components/tickets/OrderRow';
 import SalesSummary from '../components/tickets/SalesSummary';
 import { useDebounced } from '../hooks/useDebounced';
-import { useOrders, usePost } from '../hooks/usePosts';
+import { useOrders } from '../hooks/usePosts';
 import { layout } from '../styles';
 
 export default function ManagePostScreen({ route }) {
-    const query = usePost(route.params.id);
-    const post = query.data;
-    const hasSales = post?.ticketTypes.length > 0 && post.status !== 'draft';
-
     return (
-        <Screen title={`Manage ${post?.kind ?? 'post'}`} subtitle={post?.venue.name} scroll={!hasSales}>
-            <QueryState query={query}>{() => (hasSales ? <Sales post={post} /> : <Overview post={post} />)}</QueryState>
-        </Screen>
+        <OwnedPost id={route.params.id} title="Manage post">
+            {(post) => {
+                const hasSales = post.ticketTypes.length > 0 && post.status !== 'draft';
+                return (
+                    <Screen title={`Manage ${post.kind}`} subtitle={post.venue.name} scroll={!hasSales}>
+                        {hasSales ? <Sales post={post} /> : <Overview post={post} />}
+                    </Screen>
+                );
+            }}
+        </OwnedPost>
     );
 }
 

@@ -1,5 +1,5 @@
 import { MAX_TICKETS_PER_ORDER } from '@city-plans/rules/tickets/schemas.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useConfig } from '../../hooks/useConfig';
@@ -35,16 +35,11 @@ export default function OrderForm({ post, onDone }) {
     const { payments } = useConfig();
     const [order, setOrder] = useState(() => firstOrder(post));
     const type = post.ticketTypes.find(({ id }) => id === order.ticketTypeId) ?? post.ticketTypes[0];
-    const checkout = useCheckout(post.id, type.priceMinor > 0 && !isBarred(post, type) ? order : null);
-    const { phase, hold, ticket } = checkout;
+    const checkout = useCheckout(post.id, type.priceMinor > 0 && !isBarred(post, type) ? order : null, onDone);
+    const { phase, hold } = checkout;
     const isHeld = holdCovers(hold, order);
     const totalMinor = isHeld ? hold.totalMinor : type.priceMinor * order.qty;
     const most = (choice) => Math.max(1, Math.min(MAX_TICKETS_PER_ORDER, seatsFor(post, choice)));
-
-    const finish = useEffectEvent(onDone);
-    useEffect(() => {
-        if (ticket) finish(ticket);
-    }, [ticket]);
 
     function choose(choice, qty) {
         if (phase === 'choosing') setOrder({ ticketTypeId: choice.id, qty: Math.min(qty, most(choice)) });

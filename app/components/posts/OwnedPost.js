@@ -1,0 +1,21 @@
+import { usePost } from '../../hooks/usePosts';
+import OwnedVenue from '../business/OwnedVenue';
+import QueryState from '../QueryState';
+import Screen from '../Screen';
+
+/** Gives `children(post, place)` to the post's organiser, and a screen that says why not to anyone else. */
+export default function OwnedPost({ id, title, children }) {
+    const query = usePost(id);
+    if (!query.data) {
+        return (
+            <Screen title={title}>
+                <QueryState query={query} />
+            </Screen>
+        );
+    }
+    return (
+        <OwnedVenue venueId={query.data.venueId} title={title}>
+            {(place) => children(query.data, place)}
+        </OwnedVenue>
+    );
+}
