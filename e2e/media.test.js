@@ -7,9 +7,9 @@ const world = useWorld();
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const photo = async (colour) => ({ name: `${colour}.jpg`, mimeType: 'image/jpeg', buffer: await plainPhoto(colour) });
 
-async function addFiles(page, files) {
+async function addFiles(page, files, opener = 'Add photos or videos') {
     const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Add photos or videos').click();
+    await button(page, opener).click();
     await (await chooser).setFiles(files);
 }
 
@@ -82,4 +82,21 @@ test('a video goes up with its poster, plays muted and can seek', async () => {
             .then(createImageBitmap)
             .then(({ width }) => width);
     assert.equal(await page.evaluate(posterWidth, thumbUrl), 320);
+});
+
+test('a form waits for its photo, and a failed upload can be sent again', async () => {
+    const ana = await world.server.signUp();
+    const page = await world.open({ as: ana, path: '/app/edit-profile' });
+    const stalled = new Promise((resolve) => page.route('**/media', resolve, { times: 1 }));
+    await addFiles(page, await photo('red'), 'Add photo');
+    const upload = await stalled;
+    await button(page, 'Save').click();
+    await page.getByText('Wait for the photo to finish uploading.').first().waitFor();
+
+    await upload.abort();
+    await button(page, 'Try the upload again').click();
+    await button(page, 'Remove photo 1').waitFor();
+    await button(page, 'Save').click();
+    await page.waitForURL((url) => !url.pathname.endsWith('edit-profile'));
+    assert.match((await ana.get('/me')).avatarUrl, /^\/media\//);
 });

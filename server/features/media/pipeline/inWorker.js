@@ -4,7 +4,7 @@ import { Refusal } from '../../../errors.js';
 import { unreadable } from './refusals.js';
 
 const DEADLINE_MS = 60_000;
-const resourceLimits = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 };
+const resourceLimits = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 1 };
 const takeTurn = pLimit(2);
 
 function outcomeOf(worker) {

@@ -3,7 +3,7 @@ import { Conversion, FilePathSource, Input, MP4, Mp4OutputFormat, Output, QTFF, 
 import { enforceLimits, unreadable, unsupported } from './refusals.js';
 
 const PLAYABLE_CODECS = ['avc', 'hevc', 'vp9', 'av1'];
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 // mediabunny's own file target ignores a short write, which is how a disk that fills up first shows.
 function targetFor(file) {
