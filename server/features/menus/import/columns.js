@@ -75,7 +75,7 @@ function assignName(columns) {
     if (named && (named.distinct > 0.5 || named.says.strength === 3)) return give(named, 'name');
 
     // Tills often call the name "Description", and a sheet of desserts may head it "Desserts".
-    const others = [...unnamed(wordy), ...saying(wordy, 'description'), ...saying(wordy, 'section')];
+    const others = [...unnamed(wordy), ...['description', 'section', 'price'].flatMap((role) => saying(wordy, role))];
     const rank = ({ distinct, filled, length, index, says }) =>
         Math.min(distinct * filled, 0.8) - (length > 45 ? 0.4 : 0) - (says ? 0.15 : 0) - index / 20;
     return give(named ?? best(others, rank) ?? saying(columns, 'name')[0], 'name');

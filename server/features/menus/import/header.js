@@ -21,7 +21,7 @@ const isOneOf = (words, vocabularies) => Object.values(vocabularies).some((set) 
 
 function isSize(text, words) {
     const sizeWords = words.filter((word) => known.SIZE_NAMES.has(word));
-    return text.replace(QUANTITY, '').trim() === '' || (sizeWords.length > 0 && words.length <= sizeWords.length + 3);
+    return (QUANTITY.test(text) && words.length <= 3) || (sizeWords.length > 0 && words.length <= sizeWords.length + 3);
 }
 
 function classifyWords(text, words) {

@@ -57,6 +57,7 @@ test('section rows, merged section cells and repeated headers all give sections'
 test('a dish with no price is not taken for a section', async () => {
     await reads('Name,Price\nSoup,6\nCatch of the day,\nCake,4', 'null: Soup 600, Catch of the day -, Cake 400');
     await reads('Name,Price\nMAINS,\nHake,15\nOysters,\nStew,12', 'MAINS: Hake 1500, Oysters -, Stew 1200');
+    await reads('Name,Price\nCOLD,\nHam,9\nHOT (for two),\nStew,12', 'COLD: Ham 900', 'HOT (for two): Stew 1200');
     await reads('Name,Price\nMains,\nOysters,\nStew,12', 'Mains: Oysters -, Stew 1200');
 });
 
@@ -71,6 +72,8 @@ test('size columns and size rows become several prices', async () => {
         await reads(file, 'null: Margherita 700/1100, Marinara 900');
         assert.deepEqual(labelsOf(await read(file)), [['Small', 'Large'], ['Large']], file);
     }
+    await reads('Nr;Pizza;Ø 26 cm;Ø 32 cm\n1;Salami;8,-;10,50', 'null: Salami 800/1050');
+    await reads('Tapa;Media ración;Ración\nBravas;4;7', 'null: Bravas 400/700');
     assert.deepEqual(labelsOf(await read('Bier;0,3 l;0,5 l\nPils;3,5;4,9')), [['0,3 l', '0,5 l']]);
     assert.deepEqual(labelsOf(await read('Name;Price\nSoup;6\nWines;Glass;Bottle\nRioja;4;18')), [
         [null],

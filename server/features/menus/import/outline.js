@@ -10,7 +10,7 @@ const DECORATION = /^[\s#*=_~<>[–—-]+|[\s#*=_~<>\]:–—-]+$/g;
 /** "Prawns 10.00": the separator before the price is missing. */
 export const endsInPrice = (text) => /\p{L}.*[\s.]\p{Sc}?\d+[.,]\d\d ?\p{Sc}?$/u.test(text);
 
-const isShouted = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
+const isShouted = (text) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text.split('(')[0]);
 const plain = (text) => text.replace(DECORATION, '');
 const isCommonSection = (text) => COMMON_SECTIONS.has(foldText(text));
 const isSmallPrint = (text) => wordsOf(text).length > 8 || mentions(wordsOf(text), SMALL_PRINT);
