@@ -36,6 +36,8 @@ create index venues_near_outdoors on venues using gist (city, position) where st
 create index venues_near_nightlife on venues using gist (city, position) where status = 'live' and category = 'nightlife';
 create index venues_near_in_area on venues using gist (city, area, position) where status = 'live';
 create index venues_near_reservable on venues using gist (city, position) where status = 'live' and takes_reservations;
+create index venues_near_accessible on venues using gist (city, position) where status = 'live' and wheelchair = 'yes';
+create index venues_near_outside on venues using gist (city, position) where status = 'live' and outdoor_seating;
 create index venues_newest on venues (city, created_at) where status = 'live';
 create index venues_by_area on venues (city, area) where status = 'live';
 create index venues_best_rated on venues (city, (-rating_rank), id) where status = 'live' and rating_count > 0;

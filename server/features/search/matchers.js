@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { unseen } from '../../db/sql.js';
 import { allOf } from './filters.js';
 import { postIsLive } from '../posts/card.js';
-import { typoPatterns } from './typos.js';
+import { halvesOf, typoPatterns } from './typos.js';
 
 const MAX_WORDS = 12;
 const INDEXED_WORDS = 3;
@@ -87,13 +87,17 @@ function ownedMatcher(kind, table, title, condition) {
     return {
         kind,
         where: sql`exists (select ${rows})`,
+        // Beside other conditions, the planner would list every matching row before it looked at one venue.
+        whereAmongOthers: sql`exists (select ${rows} offset 0)`,
         hits: sql`select venue_id as id from ${table} where ${condition(hidden)}`,
         text: sql`(select ${title} ${rows} order by length(${title}), ${title} limit 1)`,
     };
 }
 
-/** The index narrows by the `stems`' keys, and `where` has the last word. */
-function typoMatcher(stems, where) {
+/** The index narrows by the `stems`' keys, and `isNear` has the last word. */
+function typoMatcher(letters, stems, isNear) {
+    // Most venues that the index offers are spelt right, and have matched already. This is quicker to rule out.
+    const where = sql`${LETTERS} not like ${hidden(`%${letters}%`)} and ${isNear}`;
     const keys = stems.map((stem) => sql`typo_keys(venues.search_name) && (select less_one_letter(${stem}))`);
     return { kind: 'typo', where, hits: sql`select id from venues where ${allOf([...keys, where])}` };
 }
@@ -104,15 +108,22 @@ function typoMatchers(letters, words) {
     // A short word with a typo could start almost anything, so it has to be whole.
     const nearWords = long.map((word) => {
         const end = lengthOf(word) < TYPO_STEM ? ' %' : '%';
-        return sql`${NAME} like any(${typoPatterns(word).map((pattern) => `% ${pattern}${end}`)}::text[])`;
+        const [head, tail] = halvesOf(word);
+        // Two patterns rule out most names before the dozens are tried.
+        return sql`case when ${NAME} like any(${[`% ${head}%`, `%${tail}%`]}::text[])
+            then ${NAME} like any(${typoPatterns(word).map((pattern) => `% ${pattern}${end}`)}::text[]) else false end`;
     });
     const stems = long.map((word) => [...word].slice(0, TYPO_STEM).join(''));
     return [
         // Joining '' keeps the planner from trying each pattern on the trigram index.
         lengthOf(letters) >= MIN_TYPO_NAME &&
-            typoMatcher([letters], sql`${LETTERS} || '' like any(${typoPatterns(letters)}::text[])`),
+            typoMatcher(letters, [letters], sql`${LETTERS} || '' like any(${typoPatterns(letters)}::text[])`),
         long.length > 0 &&
-            typoMatcher(stems, allOf([nameHasWords(words.filter((word) => !long.includes(word))), ...nearWords])),
+            typoMatcher(
+                letters,
+                stems,
+                allOf([nameHasWords(words.filter((word) => !long.includes(word))), ...nearWords]),
+            ),
     ].filter(Boolean);
 }
 

@@ -12,7 +12,8 @@ export function locate({ city: cityId, lat, lng, bbox }) {
     return { city, origin: position ?? (city && { lat: city.lat, lng: city.lng }) };
 }
 
-const earthPoint = ({ lat, lng }) => sql`earth_point(${lat}, ${lng})`;
+// As a subquery it is worked out once, not for each row.
+const earthPoint = ({ lat, lng }) => sql`(select earth_point(${lat}, ${lng}))`;
 
 /** The straight line from a point to a venue, in kilometres. Ordering by it walks the index, nearest first. */
 export const chordFrom = (point) => sql`(venues.position <-> ${earthPoint(point)})`;
@@ -22,7 +23,8 @@ export const chordToKm = (chord) =>
     sql`(${sql.lit(DIAMETER_KM)}::float8 * asin(least(1, ${chord} / ${sql.lit(DIAMETER_KM)}::float8)))`;
 
 /** True for every venue within `km`, and a few beyond: the part of the question that the index can answer. */
-const roughlyWithin = (point, km) => sql`venues.position <@ cube_enlarge(${earthPoint(point)}, ${km + ROUNDING_KM}, 3)`;
+const roughlyWithin = (point, km) =>
+    sql`venues.position <@ (select cube_enlarge(${earthPoint(point)}, ${km + ROUNDING_KM}, 3))`;
 
 export const withinKm = (point, km) => sql`${roughlyWithin(point, km)} and ${chordToKm(chordFrom(point))} <= ${km}`;
 

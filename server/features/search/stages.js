@@ -70,12 +70,8 @@ export async function* stagesFor(db, matchers, { sort, origin, isNarrowed }) {
     for await (const matcher of weigh(db, matchers ?? [])) found.push(matcher);
     if (matchers && found.length === 0) return;
 
-    const isMatch =
-        matchers &&
-        sql`(${sql.join(
-            found.map(({ where }) => where),
-            sql` or `,
-        )})`;
+    const conditions = found.map(({ ids, where, whereAmongOthers }) => (!ids && whereAmongOthers) || where);
+    const isMatch = matchers && sql`(${sql.join(conditions, sql` or `)})`;
     const stage = {
         number: 0,
         matchers: found,

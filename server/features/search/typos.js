@@ -12,3 +12,10 @@ export function typoPatterns(typed) {
     ]);
     return [...new Set([...patterns.map((pattern) => pattern.join('')), `${typed}_`])];
 }
+
+/** Two stretches of `typed`, a letter apart. One typo, even a swap, leaves at least one of them whole. */
+export function halvesOf(typed) {
+    const letters = [...typed];
+    const middle = Math.floor(letters.length / 2);
+    return [letters.slice(0, middle).join(''), letters.slice(middle + 1).join('')];
+}
