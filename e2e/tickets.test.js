@@ -3,14 +3,13 @@ import { beforeEach, test } from 'node:test';
 import { MINUTE_MS } from '@city-plans/rules/constants.js';
 import { publishEvent } from '../server/testing/events.js';
 import { steeredProcessor } from '../server/testing/processor.js';
+import { button, cutOffServer, openTab, press, see, signUp } from './support/actions.js';
 import { readQrCode } from './support/qrCode.js';
 import { useWorld } from './support/world.js';
 
 const processor = steeredProcessor();
 const world = useWorld({ adapters: { payments: processor.adapter } });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 const qrCode = (page) => page.getByRole('img', { name: 'Ticket QR code' });
 
 beforeEach(() => processor.reset());
@@ -24,7 +23,7 @@ async function setScene(fields) {
 
 async function openCheckout(as, event) {
     const page = await world.open({ as, path: `/app/post/${event.id}` });
-    await button(page, 'Buy tickets').click();
+    await press(page, 'Buy tickets');
     await see(page, /Held for you for (10:00|9:\d\d)/);
     return page;
 }
@@ -40,20 +39,17 @@ test('acceptance check 5: Sold out', async () => {
 test('acceptance check 6: Purchase and QR', async () => {
     const { ana, event } = await setScene();
     const page = await openCheckout(ana, event);
-    await button(page, 'Increase Quantity').click();
-    await see(page, 'No card is charged');
-    await button(page, 'Pay €30.00').click();
+    await press(page, 'Increase Quantity');
+    await see(page, /No card is charged/);
+    await press(page, 'Pay €30.00');
     await qrCode(page).waitFor();
     const [ticket] = (await ana.get('/tickets')).items;
     assert.equal(await readQrCode(await page.screenshot()), ticket.qrToken);
     await page.waitForFunction((token) => JSON.stringify(localStorage).includes(token), ticket.qrToken);
 
-    // A phone has the app installed. Here its files still load, while every call to the server fails.
-    await page.route('**/*', (route) =>
-        route.request().resourceType() === 'fetch' ? route.abort() : route.fallback(),
-    );
+    await cutOffServer(page);
     await page.goto('/');
-    await page.getByRole('tab', { name: 'Tickets' }).click();
+    await openTab(page, 'Tickets');
     await page.context().setOffline(true);
     await page.getByRole('button', { name: /Late Night Disco.*Valid/ }).click();
     await qrCode(page).waitFor();
@@ -64,16 +60,16 @@ test('a decline keeps the hold, offline queues nothing, and leaving gives the se
     const { ana, event } = await setScene();
     const page = await openCheckout(ana, event);
     processor.next = 'declined';
-    await button(page, 'Pay €15.00').click();
+    await press(page, 'Pay €15.00');
     await see(page, 'Not enough funds.');
     assert.equal((await event.stock()).remaining, 9);
 
     processor.next = 'approved';
     await page.context().setOffline(true);
-    await button(page, 'Pay €15.00').click();
-    await see(page, "You're offline");
+    await press(page, 'Pay €15.00');
+    await see(page, /You're offline/);
     await page.context().setOffline(false);
-    await button(page, 'Back').click();
+    await press(page, 'Back');
     await page.waitForResponse(async (reply) => reply.url().endsWith(event.id) && (await reply.json()).hold === null);
     assert.deepEqual([(await event.stock()).remaining, processor.amounts('approved')], [10, []]);
 });
@@ -82,7 +78,7 @@ test('when the answer to Pay is lost, the app asks what happened instead of offe
     const { ana, event } = await setScene();
     const page = await openCheckout(ana, event);
     await page.route('**/payments/intent', (route) => route.fetch().then(() => route.abort()));
-    await button(page, 'Pay €15.00').click();
+    await press(page, 'Pay €15.00');
     await qrCode(page).waitFor();
     assert.deepEqual(processor.amounts('approved'), [1500]);
 });
@@ -100,7 +96,7 @@ test("a pending charge opens the processor's page and waits, also after a reload
     await qrCode(page).waitFor();
 
     await owner.post(`/tickets/${(await ana.get('/tickets')).items[0].id}/refund`);
-    await see(page, 'The organiser refunded this ticket.');
+    await see(page, /The organiser refunded this ticket/);
     assert.equal(await qrCode(page).count(), 0);
 });
 
@@ -116,31 +112,28 @@ test('Pay says so when the seats went to someone else after the hold ran out', a
 test('a guest who wants free tickets signs up, and carries on with no payment', async () => {
     const { event } = await setScene({ priceMinor: 0 });
     const page = await world.open({ path: `/app/post/${event.id}` });
-    await button(page, 'Get tickets').click();
-    const account = { Name: 'Nora', Email: 'nora@example.com', Password: 'a long password' };
-    for (const [label, text] of Object.entries(account)) await page.getByLabel(label, { exact: true }).fill(text);
-    await button(page, 'Create account').click();
-    await button(page, 'Get 1 free ticket').click();
+    await press(page, 'Get tickets');
+    await signUp(page, 'Nora');
+    await press(page, 'Get 1 free ticket');
     await qrCode(page).waitFor();
 });
 
 test('an organiser drafts an event, publishes it, refunds a buyer and cancels it', async () => {
     const { owner, ana, venue } = await setScene();
     const page = await world.open({ as: owner, path: `/app/venue/${venue.id}/posts` });
-    await button(page, 'New event').click();
+    await press(page, 'New event');
     await page.getByLabel('Title').fill('Jazz Jam');
     await page.getByLabel('Description').fill('Bring a horn');
     await page.getByLabel('Description').press('Control+a');
-    await button(page, 'Bold').click();
-    await button(page, 'Add a ticket type').click();
+    await press(page, 'Bold', 'Add a ticket type');
     await page.getByLabel('Price (EUR)').fill('twelve');
     await page.getByLabel('Capacity').fill('30');
-    await button(page, 'Save draft').click();
-    await see(page, 'Enter a price such as');
+    await press(page, 'Save draft');
+    await see(page, /Enter a price such as/);
     await page.getByLabel('Price (EUR)').fill('12,50');
-    await button(page, 'Save draft').click();
+    await press(page, 'Save draft');
     await see(page, 'Manage event');
-    await button(page, 'Publish').click();
+    await press(page, 'Publish');
     await see(page, 'No orders yet');
 
     const post = await ana.get(`/posts/${page.url().split('/').at(-2)}`);
@@ -150,21 +143,18 @@ test('an organiser drafts an event, publishes it, refunds a buyer and cancels it
         await buyer.post('/payments/intent', { ticketId: hold.id });
     }
     await see(page, '€50.00');
-    await button(page, 'Edit').click();
+    await press(page, 'Edit');
     await page.getByLabel('Capacity').fill('3');
-    await button(page, 'Save changes').click();
-    await see(page, "Capacity can't go below what is sold (4)");
+    await press(page, 'Save changes');
+    await see(page, /Capacity can't go below what is sold \(4\)/);
     await page.getByLabel('Capacity').fill('20');
     await page.getByLabel('Start time').fill('22:00');
-    await button(page, 'Save changes').click();
-    await button(page, 'Change and tell them').click();
+    await press(page, 'Save changes', 'Change and tell them');
     await see(page, '4 of 20');
     assert.match((await ana.get(`/posts/${post.id}`)).endsLocal, /T01:00$/);
 
-    await button(page, 'Refund Ana').click();
-    await button(page, 'Refund ticket').click();
+    await press(page, 'Refund Ana', 'Refund ticket');
     await see(page, '2 of 20');
-    await button(page, 'Cancel event').click();
-    await button(page, 'Cancel and refund').click();
+    await press(page, 'Cancel event', 'Cancel and refund');
     await see(page, '0 of 20');
 });

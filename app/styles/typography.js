@@ -1,6 +1,11 @@
+import { Platform } from 'react-native';
 import { colors } from './colors';
 
-export const fonts = { bold: 'Montserrat_700Bold', semibold: 'Montserrat_600SemiBold' };
+export const fonts = {
+    bold: 'Montserrat_700Bold',
+    semibold: 'Montserrat_600SemiBold',
+    code: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+};
 
 export const textVariants = {
     display: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },

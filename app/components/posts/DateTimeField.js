@@ -18,7 +18,7 @@ export default function DateTimeField({ label, switchLabel, suggestion, value, o
                 />
             ) : null}
             {value !== null && (
-                <View style={layout.row}>
+                <View style={layout.wrap}>
                     <DateField
                         label={`${label} date`}
                         hideLabel
@@ -40,6 +40,6 @@ export default function DateTimeField({ label, switchLabel, suggestion, value, o
 }
 
 const styles = StyleSheet.create({
-    date: { flex: 3 },
-    time: { flex: 2 },
+    date: { flexGrow: 3, flexBasis: 160 },
+    time: { flexGrow: 2, flexBasis: 136 },
 });

@@ -7,7 +7,7 @@ import Button from '../Button';
 import GoingButton from '../social/GoingButton';
 
 function buying({ hold, soldOut, ticketTypes, paidSalesOff }) {
-    if (hold) return { title: 'Finish checkout' };
+    if (hold) return { title: 'Checkout' };
     if (soldOut) return { title: 'Sold out', variant: 'secondary', disabled: true };
     const prices = ticketTypes.filter((type) => type.remaining > 0).map((type) => type.priceMinor);
     if (paidSalesOff && !prices.includes(0)) return { title: 'Not on sale', variant: 'secondary', disabled: true };

@@ -1,6 +1,6 @@
 import { formatMoney } from '@city-plans/rules/money.js';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../styles';
+import { fonts, layout, space } from '../../styles';
 import { formatPrice } from '../../utils/posts';
 import { formatDate, formatTime } from '../../utils/time';
 import { joinFacts } from '../../utils/words';
@@ -49,7 +49,7 @@ export default function TicketCard({ ticket }) {
                     <View style={layout.stack}>
                         <TicketCode token={ticket.qrToken} />
                         {/* For the door to type when the camera can't read the code. */}
-                        <Text variant="caption" center selectable>
+                        <Text variant="caption" center selectable style={styles.token}>
                             {ticket.qrToken}
                         </Text>
                     </View>
@@ -69,5 +69,6 @@ export default function TicketCard({ ticket }) {
 
 const styles = StyleSheet.create({
     picture: { height: 130 },
+    token: { fontFamily: fonts.code },
     body: { gap: space.lg, padding: space.xl },
 });

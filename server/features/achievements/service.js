@@ -26,11 +26,15 @@ export async function awardAchievements(outer, userId, deed) {
     const reached = inReach.map(
         ({ code, counts, goal }) => sql`
             select ${userId}::uuid, ${sql.lit(code)}, ${outer.now}::timestamptz
-            where (${COUNTS[counts](userId)}) >= ${sql.lit(goal)}`,
+            where not exists (select from achievements where user_id = ${userId} and code = ${sql.lit(code)})
+                and (${COUNTS[counts](userId)}) >= ${sql.lit(goal)}`,
     );
+    const earned = sql.join(reached, sql` union all `);
+    // Most deeds earn nothing, and in a ticket rush that must not cost a transaction.
+    if ((await earned.execute(outer.db)).rows.length === 0) return;
     await inTransaction(outer, async (ctx) => {
         const { rows } = await sql`
-            insert into achievements (user_id, code, earned_at) ${sql.join(reached, sql` union all `)}
+            insert into achievements (user_id, code, earned_at) ${earned}
             on conflict do nothing returning code`.execute(ctx.db);
         for (const { title, task } of inReach.filter(({ code }) => rows.some((row) => row.code === code))) {
             await notify(ctx, userId, `Achievement earned: ${title}`, `${task}: done.`, { screen: 'Profile' });

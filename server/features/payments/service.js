@@ -36,7 +36,7 @@ export async function beginAttempt({ db, now }, ticket, idempotencyKey = null) {
                 .onConflict((clash) => clash.doNothing())
                 .returningAll()
                 .executeTakeFirst()) ?? (await resumeAttempt({ db, now }, ticket.id, idempotencyKey));
-        // Neither, when the attempt that was in the way has just been declined.
+        // Neither, when the attempt that was in the way has just been settled.
         if (found) return found;
     }
 }
@@ -50,7 +50,8 @@ async function resumeAttempt(ctx, ticketId, idempotencyKey) {
         .orderBy(sql`status <> 'declined'`)
         .executeTakeFirst();
     if (!earlier || !isOpen(earlier)) return earlier;
-    return advance(ctx, earlier, { status: 'started', triedAt: ctx.now, checkAt: ctx.now });
+    const again = { status: 'started', triedAt: ctx.now, checkAt: ctx.now };
+    return updateIfOpen(ctx, earlier, again).returningAll().executeTakeFirst();
 }
 
 export const findOpenAttempt = ({ db }, ticketId) =>
@@ -61,15 +62,8 @@ export const findOpenAttempt = ({ db }, ticketId) =>
         .where('status', 'in', OPEN)
         .executeTakeFirst();
 
-function advance({ db }, payment, changes) {
-    return db
-        .updateTable('payments')
-        .set(changes)
-        .where('id', '=', payment.id)
-        .where('status', 'in', OPEN)
-        .returningAll()
-        .executeTakeFirst();
-}
+const updateIfOpen = ({ db }, payment, changes) =>
+    db.updateTable('payments').set(changes).where('id', '=', payment.id).where('status', 'in', OPEN);
 
 const isWebAddress = (url) => typeof url === 'string' && /^https?:\/\//.test(url);
 
@@ -94,22 +88,15 @@ export const declineReason = ({ reason }) =>
     typeof reason === 'string' && reason ? reason.slice(0, 200) : 'The payment was declined.';
 
 /** Writes down the processor's answer. An approval must be written last, once its ticket or refund is safe. */
-export async function recordOutcome(ctx, payment, outcome) {
+export function recordOutcome(ctx, payment, outcome) {
     const { status, url } = outcome;
-    if (status === 'pending') return advance(ctx, payment, { status, url });
-    if (status === 'approved') return advance(ctx, payment, { status, checkAt: null });
-    if (status === 'declined') {
-        return advance(ctx, payment, { status, declineReason: declineReason(outcome), checkAt: null });
-    }
+    const record = (changes) => updateIfOpen(ctx, payment, { status, ...changes });
+    if (status === 'pending') return record({ url }).execute();
+    if (status === 'approved') return record({ checkAt: null }).execute();
+    if (status === 'declined') return record({ declineReason: declineReason(outcome), checkAt: null }).execute();
     // A charge can still be on its way, so we go on asking about an unknown one for a day.
-    await ctx.db
-        .updateTable('payments')
-        .set({
-            status: 'unreceived',
-            checkAt: sql`case when tried_at > ${later(ctx.now, -GIVE_UP_AFTER_MS)} then check_at end`,
-        })
-        .where('id', '=', payment.id)
-        .where('status', 'in', OPEN)
+    const checkAt = sql`case when tried_at > ${later(ctx.now, -GIVE_UP_AFTER_MS)} then check_at end`;
+    return record({ status: 'unreceived', checkAt })
         .where('triedAt', '<=', later(ctx.now, -ANSWER_WITHIN_MS))
         .execute();
 }

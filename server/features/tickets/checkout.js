@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@city-plans/rules/constants.js';
 import { HOLD_MINUTES } from '@city-plans/rules/tickets/schemas.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, notFound } from '../../errors.js';
 import { keyReused } from '../../http/idempotency.js';
@@ -35,10 +36,9 @@ const earlierTicket = (condition, now) => sql`(
     ) from tickets where ${condition}
 )`;
 
-/** All that a checkout must know, in one read that takes no lock: most of a rush is turned away on this alone. */
-async function readSale({ db, now }, ticketTypeId, buyerId, key = null) {
+const findSale = compiledOnce((db, { now, ticketTypeId, buyerId, key }) => {
     const ownHold = sql`buyer_id = ${buyerId} and post_id = posts.id and status = 'pending_payment'`;
-    const sale = await db
+    return db
         .selectFrom('ticketTypes')
         .innerJoin('posts', 'posts.id', 'ticketTypes.postId')
         .innerJoin('venues', 'venues.id', 'posts.venueId')
@@ -51,8 +51,12 @@ async function readSale({ db, now }, ticketTypeId, buyerId, key = null) {
             earlierTicket(ownHold, now).as('hold'),
             earlierTicket(sql`buyer_id = ${buyerId} and checkout_key = ${key}`, now).as('repeated'),
         ])
-        .where('ticketTypes.id', '=', ticketTypeId)
-        .executeTakeFirst();
+        .where('ticketTypes.id', '=', ticketTypeId);
+});
+
+/** All that a checkout must know, in one read that takes no lock: most of a rush is turned away on this alone. */
+async function readSale({ db, now }, ticketTypeId, buyerId, key = null) {
+    const [sale] = await findSale(db, { now, ticketTypeId, buyerId, key });
     if (sale?.venueStatus !== 'live' || sale.postStatus === 'draft') throw notFound('ticket type');
     return sale;
 }
@@ -122,13 +126,17 @@ export const checkOut = (ctx, buyer, { ticketTypeId, qty }, checkoutKey = null) 
         return ticket && toTicket({ ...sale, ...ticket }, ctx.now);
     });
 
-/** Makes sure, before any charge, that a ticket's seats are held. A hold that ran out is renewed if nothing has changed. */
-export const confirmHold = (ctx, ticket) =>
+/** Makes sure, before any charge, that a ticket from `readTicket` is on sale and its seats are held. */
+export async function confirmHold(ctx, ticket) {
+    const isOnSale = ticket.post.status === 'published' && ticket.venueStatus === 'live';
+    if (ticket.status !== 'pending_payment' || !isOnSale || paidSalesRefusal(ctx, ticket)) await renewHold(ctx, ticket);
+}
+
+/** A hold that ran out is taken up again, if its seats and its price are still there. */
+const renewHold = (ctx, ticket) =>
     untilSettled(async () => {
         const sale = await readSale(ctx, ticket.ticketTypeId, ticket.buyerId);
         requireOnSale(ctx, sale);
-        if (sale.hold?.id === ticket.id && sale.hold.isLive) return true;
-
         const { status, reason } = await readTicket(ctx, ticket.id);
         if (status !== 'cancelled') return true;
         const isReplaced = sale.hold && sale.hold.id !== ticket.id;

@@ -8,7 +8,7 @@ import { confirmHold } from './checkout.js';
 import { showChange, tellBuyer, welcomeBuyer } from './news.js';
 import { lockTicket, refundTickets } from './refunds.js';
 import { expireHolds, isHeld, moveTickets, newQrToken } from './stock.js';
-import { readTicket } from './view.js';
+import { readTicket, toTicket } from './view.js';
 
 const RECONCILE_BATCH = 25;
 
@@ -70,24 +70,28 @@ const declined = (reason) => new Refusal(402, 'payment_declined', payments.decli
 async function chargeFor(ctx, ticket, idempotencyKey) {
     const payment = await payments.beginAttempt(ctx, ticket, idempotencyKey);
     if (payment.status === 'declined') throw declined(payment.declineReason);
-    if (!payments.isOpen(payment)) return;
+    if (!payments.isOpen(payment)) return undefined;
     const outcome = await payments.charge(ctx, payment);
-    await settle(ctx, payment, outcome);
+    const issuedTicket = await settle(ctx, payment, outcome);
     if (outcome?.status === 'declined') throw declined(outcome.reason);
+    return issuedTicket;
 }
 
 /**
  * Pays for a held ticket, and is safe to repeat. The ticket comes back `valid`, or still `pending_payment` with its
  * `payment` either `pending` at a `url` or `started`, which means that the processor has not answered yet.
  */
-export async function pay(ctx, ticket, idempotencyKey) {
+export async function pay(ctx, { id }, idempotencyKey) {
+    let ticket = await readTicket(ctx, id);
     if (ticket.status === 'pending_payment' || ticket.status === 'cancelled') {
         await confirmHold(ctx, ticket);
-        await chargeFor(ctx, ticket, idempotencyKey);
+        const issuedTicket = await chargeFor(ctx, ticket, idempotencyKey);
+        const payment = { status: 'approved', url: null, declineReason: null };
+        if (issuedTicket) return toTicket({ ...ticket, ...issuedTicket, payment }, ctx.now);
+        ticket = await readTicket(beginOperation(ctx), id);
     }
-    const paid = await readTicket(beginOperation(ctx), ticket.id);
-    if (paid.status === 'refunded') throw conflict('ticket_refunded', 'This order has been refunded in full.');
-    return paid;
+    if (ticket.status === 'refunded') throw conflict('ticket_refunded', 'This order has been refunded in full.');
+    return ticket;
 }
 
 /** The ticket, after asking the processor about any attempt that is still open. It never charges. */

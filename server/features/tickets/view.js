@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
+import { notFound } from '../../errors.js';
 import { boolean, instant, integer, object, string } from '../../http/shapes.js';
 import { toLocal } from '../../time/zone.js';
 import { POST_SUMMARY_COLUMNS, postSummary, toPostSummary } from '../posts/card.js';
@@ -61,5 +63,12 @@ export function toTicket(row, now) {
     };
 }
 
-export const readTicket = async (ctx, id) =>
-    toTicket(await selectTickets(ctx).where('tickets.id', '=', id).executeTakeFirstOrThrow(), ctx.now);
+const findTicket = compiledOnce((db, { id }) =>
+    selectTickets({ db }).select(['venues.verifiedAt', 'venues.status as venueStatus']).where('tickets.id', '=', id),
+);
+
+export async function readTicket({ db, now }, id) {
+    const [row] = await findTicket(db, { id });
+    if (!row) throw notFound('ticket');
+    return toTicket(row, now);
+}
