@@ -3,16 +3,14 @@ import { test } from 'node:test';
 import { DAY_MS } from '@city-plans/rules/constants.js';
 import { publishEvent } from '../server/testing/events.js';
 import { everyDay } from '../server/testing/testServer.js';
+import { button, openTab, press } from './support/actions.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
 
-const button = (page, name) => page.getByRole('button', { name });
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 async function openExplore(options) {
     const page = await world.open(options);
-    await page.getByRole('tab', { name: 'Explore' }).click();
+    await openTab(page, 'Explore');
     return page;
 }
 
@@ -39,8 +37,8 @@ test('acceptance check 2: Search', async () => {
     await button(page, /^Café Norte/).click();
     await page.waitForURL(/\/app\/place\//);
     await page.goBack();
-    await tap(page, 'Clear');
-    await tap(page, 'Search again for nor');
+    await press(page, 'Clear');
+    await press(page, 'Search again for nor');
     assert.equal(await page.getByLabel('Search places').inputValue(), 'nor');
 });
 
@@ -63,19 +61,19 @@ test('chips and filters combine, and an empty list offers a reset', async () => 
         { name: 'Asador Rojo', area: 'Lavapiés' },
     );
     const page = await openExplore();
-    await tap(page, 'Any area');
-    await tap(page, 'Lavapiés');
+    await press(page, 'Any area');
+    await press(page, 'Lavapiés');
     await button(page, /^Asador Rojo/).waitFor();
-    await tap(page, 'Sort and filter');
-    await tap(page, 'Vegan');
-    await tap(page, 'Show places');
+    await press(page, 'Sort and filter');
+    await press(page, 'Vegan');
+    await press(page, 'Show places');
     await button(page, 'Remove Vegan').waitFor();
     await button(page, /^Huerta Verde/).waitFor();
     assert.equal(await button(page, /^Asador Rojo/).count(), 0);
 
-    await tap(page, 'Bars');
+    await press(page, 'Bars');
     await page.getByText('No places match').waitFor();
-    await tap(page, 'Reset filters');
+    await press(page, 'Reset filters');
     await button(page, 'Any area').waitFor();
     await button(page, /^Asador Rojo/).waitFor();
 });
@@ -86,11 +84,11 @@ test('a table is two taps from the results', async () => {
     const date = new Date(Date.now() + 3 * DAY_MS).toISOString().slice(0, 10);
     const page = await openExplore({ as: member });
     await page.getByLabel('Search places').fill('mesa libre');
-    await tap(page, 'Find a table');
-    await tap(page, 'Increase Party');
+    await press(page, 'Find a table');
+    await press(page, 'Increase Party');
     await page.getByLabel('Day', { exact: true }).fill(date);
     await page.getByLabel('Time', { exact: true }).fill('21:00');
-    await tap(page, 'Show free tables');
+    await press(page, 'Show free tables');
 
     await button(page, /^Reserve (21:30|9:30 PM) at Mesa Libre/).click();
     await button(page, /^(Reserve|Request) for 3/).click();
@@ -103,12 +101,12 @@ test('an event is found in Explore and the Feed, and the Feed still reads offlin
     const [venue] = await openVenues({ name: 'Sala Centro', category: 'nightlife', lat: 40.4165, lng: -3.7026 });
     await publishEvent(world.server, venue.owner, venue, { capacity: 12 });
     const page = await openExplore();
-    await tap(page, 'Events');
+    await press(page, 'Events');
     await button(page, /^Late Night Disco.*from €15/).waitFor();
-    await tap(page, 'Tonight');
+    await press(page, 'Tonight');
     await page.getByText('No events match').waitFor();
 
-    await page.getByRole('tab', { name: 'Feed' }).click();
+    await openTab(page, 'Feed');
     await page.context().setOffline(true);
     await page.getByText("You're offline.").first().waitFor();
     await button(page, /Late Night Disco.*12 tickets left/).waitFor();

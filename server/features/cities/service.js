@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { nearestTo } from '@city-plans/rules/geo.js';
 
-const areaRows = JSON.parse(readFileSync(new URL('./areas.json', import.meta.url), 'utf8'));
+const areaRows = JSON.parse(readFileSync(new URL('./areasByCity.json', import.meta.url), 'utf8'));
 const areasByCity = new Map(
     Object.entries(areaRows).map(([cityId, rows]) => [cityId, rows.map(([name, lat, lng]) => ({ name, lat, lng }))]),
 );
