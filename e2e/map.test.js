@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { findCity } from '@city-plans/rules/cities/index.js';
 import { everyDay } from '../server/testing/testServer.js';
+import { button, press, see } from './support/actions.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
 const { lat, lng } = findCity('madrid');
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const standingAt = (latitude, longitude) => ({ permissions: ['geolocation'], geolocation: { latitude, longitude } });
 
 /** Waits until a marker's foot or middle is at an offset from the middle of the map. */
@@ -57,40 +57,40 @@ describe('the map', () => {
         await waitForMarkerAt(page, 'Kilómetro Cero, Cafe', { x: -100, y: 80 });
         assert.equal(await page.getByTestId('pin-preview').count(), 0);
 
-        await button(page, 'Locate me').click();
-        await page.getByText('Location is off for City Plans').waitFor();
-        await button(page, 'Close').click();
+        await press(page, 'Locate me');
+        await see(page, 'Location is off for City Plans');
+        await press(page, 'Close');
         await waitForMarkerAt(page, 'Kilómetro Cero, Cafe');
-        await page.getByText('Malasaña', { exact: true }).waitFor();
+        await see(page, 'Malasaña');
     });
 
     test('a pin leads to its place, and on to directions', async () => {
         const page = await world.open({ path: '/app/map', ...standingAt(lat - 0.0045, lng) });
-        await button(page, 'Locate me').click();
+        await press(page, 'Locate me');
         await waitForMarkerAt(page, 'You are here');
-        await button(page, 'Kilómetro Cero, Cafe').click();
+        await press(page, 'Kilómetro Cero, Cafe');
         await page.getByTestId('pin-preview').getByText('Open 24 hours').click();
         await page.waitForURL(`**/app/place/${centre.id}`);
-        await button(page, 'Directions').click();
-        await page.getByText('500 m north').waitFor();
-        await page.getByText('About 8 min on foot').waitFor();
+        await press(page, 'Directions');
+        await see(page, '500 m north');
+        await see(page, 'About 8 min on foot');
     });
 
     test('filters narrow the markers, and say when nothing is left', async () => {
         const page = await world.open({ path: '/app/map' });
         await button(page, '2 places').waitFor();
-        await button(page, 'Open now').click();
+        await press(page, 'Open now');
         await button(page, '2 places').waitFor({ state: 'detached' });
-        await button(page, 'Bars').click();
-        await button(page, 'Reset filters').click();
+        await press(page, 'Bars');
+        await press(page, 'Reset filters');
         await button(page, '2 places').waitFor();
     });
 
     test('places at one spot are listed once zooming cannot part them', async () => {
         const page = await world.open({ path: '/app/map' });
         const list = page.getByRole('dialog', { name: 'Places here' });
-        for (let taps = 0; taps < 10 && !(await list.isVisible()); taps++) await button(page, '2 places').click();
-        await list.getByText('Puesto Uno').waitFor();
-        await list.getByText('Puesto Dos').waitFor();
+        for (let taps = 0; taps < 10 && !(await list.isVisible()); taps++) await press(page, '2 places');
+        await see(list, 'Puesto Uno');
+        await see(list, 'Puesto Dos');
     });
 });

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plainPhoto } from '../server/features/media/testing/files.js';
+import { button, press, see } from './support/actions.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const photo = async (colour) => ({ name: `${colour}.jpg`, mimeType: 'image/jpeg', buffer: await plainPhoto(colour) });
 
 async function addFiles(page, files, opener = 'Add photos or videos') {
     const chooser = page.waitForEvent('filechooser');
-    await button(page, opener).click();
+    await press(page, opener);
     await (await chooser).setFiles(files);
 }
 
@@ -40,24 +40,26 @@ test('an owner adds photos, picks the cover and deletes one, and a visitor pages
     const { page, id, readPlace } = await openGallery();
     const heavy = { ...(await photo('black')), buffer: Buffer.alloc(11 * 1024 * 1024) };
     await addFiles(page, [await photo('red'), heavy, await photo('green'), await photo('blue')]);
-    await page.getByText('3 of 30').waitFor();
+    await see(page, '3 of 30');
     await page.getByRole('alert').getByText('Photos can be up to 10 MB.').waitFor();
     const [, green, blue] = (await readPlace()).media;
 
-    await button(page, 'Make cover: photo 3').click();
-    await button(page, 'Delete photo 2').click();
+    const reordered = page.waitForResponse((response) => response.request().method() === 'PUT');
+    await press(page, 'Make cover: photo 3');
+    await reordered;
+    await press(page, 'Delete photo 2');
     const deleted = page.waitForResponse((response) => response.request().method() === 'DELETE');
-    await button(page, 'Delete').click();
+    await press(page, 'Delete');
     await deleted;
     const { media, cover } = await readPlace();
     assert.deepEqual({ media, cover }, { media: [blue, green], cover: blue });
 
     const visitor = await world.open({ path: `/app/place/${id}` });
-    await visitor.getByText('1/2').waitFor();
-    await button(visitor, 'Open photo 1 of 2').click();
-    await button(visitor, 'Next').click();
-    await visitor.getByText('2 of 2').waitFor();
-    await button(visitor, 'Close').click();
+    await see(visitor, '1/2');
+    await press(visitor, 'Open photo 1 of 2');
+    await press(visitor, 'Next');
+    await see(visitor, '2 of 2');
+    await press(visitor, 'Close');
     await visitor.getByText('2 of 2').waitFor({ state: 'detached' });
 });
 
@@ -68,7 +70,7 @@ test('a video goes up with its poster, plays muted and can seek', async () => {
         mimeType: 'video/mp4',
         buffer: Buffer.from(await page.evaluate(recordClip)),
     });
-    await button(page, 'Open video 1').click();
+    await press(page, 'Open video 1');
     await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
     const player = await page
         .locator('video')
@@ -90,13 +92,13 @@ test('a form waits for its photo, and a failed upload can be sent again', async 
     const stalled = new Promise((resolve) => page.route('**/media', resolve, { times: 1 }));
     await addFiles(page, await photo('red'), 'Add photo');
     const upload = await stalled;
-    await button(page, 'Save').click();
-    await page.getByText('Wait for the photo to finish uploading.').first().waitFor();
+    await press(page, 'Save');
+    await see(page, 'Wait for the photo to finish uploading.');
 
     await upload.abort();
-    await button(page, 'Try the upload again').click();
+    await press(page, 'Try the upload again');
     await button(page, 'Remove photo 1').waitFor();
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await page.waitForURL((url) => !url.pathname.endsWith('edit-profile'));
     assert.match((await ana.get('/me')).avatarUrl, /^\/media\//);
 });

@@ -1,9 +1,9 @@
 import { rename, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
-import { inWorker } from './inWorker.js';
 import { plainPoster, processPhoto } from './photo.js';
 import { blameFile, enforceLimits, unsupported } from './refusals.js';
+import { runAside } from './runAside.js';
 
 const TYPES = {
     'image/jpeg': 'photo',
@@ -44,7 +44,7 @@ const PROCESSORS = {
     async video({ source, poster, files }) {
         const { full, blurhash } = await processPoster(poster);
         await writeFile(files.thumb, full);
-        return { blurhash, ...(await inWorker('./remuxVideo.js', { source, target: files.full })) };
+        return { blurhash, ...(await runAside('./remuxVideo.js', { source, target: files.full })) };
     },
     async document({ source, files }) {
         await rename(source, files.full);

@@ -1,8 +1,8 @@
 import { encode } from 'blurhash';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { inWorker } from './inWorker.js';
 import { blameFile, enforceLimits } from './refusals.js';
+import { runAside } from './runAside.js';
 
 const FULL_EDGE = 1600;
 const THUMB_EDGE = 480;
@@ -16,7 +16,7 @@ const within = (edge) => ({ width: edge, height: edge, fit: 'inside', withoutEnl
 
 async function openPhoto(source, mime) {
     if (mime.startsWith('image/hei')) {
-        const { pixels, width, height } = await inWorker('./decodeHeic.js', { source });
+        const { pixels, width, height } = await runAside('./decodeHeic.js', { source });
         return sharp(pixels, { raw: { width, height, channels: 4 } });
     }
     const { width, height } = await sharp(source, { limitInputPixels: false }).metadata();
