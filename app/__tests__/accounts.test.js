@@ -104,7 +104,7 @@ describe('what is stored for a person', () => {
             (await AsyncStorage.getItem(key)).replace(/("timestamp"|At"):\d{13}/g, monthAgo),
         );
         await setOnline(false);
-        for (const _start of ['first', 'second']) {
+        for (let starts = 0; starts < 2; starts++) {
             await openApp({ tab: 'Profile' });
             await screen.findByText('Ana Ruiz');
             expect(queryClient.getQueryData(KEY)).toBe('QR of Ana');

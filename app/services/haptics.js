@@ -8,7 +8,6 @@ const play = (effect, style) => () => {
 
 export const haptics = {
     light: play(Haptics.impactAsync, Haptics.ImpactFeedbackStyle.Light),
-    medium: play(Haptics.impactAsync, Haptics.ImpactFeedbackStyle.Medium),
     success: play(Haptics.notificationAsync, Haptics.NotificationFeedbackType.Success),
     error: play(Haptics.notificationAsync, Haptics.NotificationFeedbackType.Error),
 };

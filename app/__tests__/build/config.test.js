@@ -5,7 +5,7 @@ const path = require('node:path');
 
 function expo(args, env) {
     return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-        cwd: path.join(__dirname, '../..'),
+        cwd: path.dirname(require.resolve('../../package.json')),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...env },
         encoding: 'utf8',
     });
