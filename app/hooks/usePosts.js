@@ -22,7 +22,11 @@ export const useVenuePosts = (venueId, state) =>
 
 export const useSales = (id) => useApiQuery(['sales', id], `/posts/${id}/sales`, useLiveCounts(Boolean));
 
-export const useOrders = (id, q) => usePagedQuery(['sales', id, 'orders', q], `/posts/${id}/orders`, { query: { q } });
+export function useOrders(id, q) {
+    // A refetch loads every page again, so a list that has been scrolled far is left to rest.
+    const live = useLiveCounts((list) => list?.pages.length === 1);
+    return usePagedQuery(['sales', id, 'orders', q], `/posts/${id}/orders`, { query: { q }, ...live });
+}
 
 /** Creates a post when there is no `id`. Sending a new one again after a timeout does not make a second. */
 export function useSavePost(id) {

@@ -8,7 +8,7 @@ import Card from '../Card';
 import Picture from '../media/Picture';
 import Tappable from '../Tappable';
 import Text from '../Text';
-import Figures from './Figures';
+import Figures from '../Figures';
 import StatusBadge from './StatusBadge';
 
 const STORY = {

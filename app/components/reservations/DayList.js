@@ -10,7 +10,7 @@ import EmptyState from '../EmptyState';
 import Panel from '../Panel';
 import Tappable from '../Tappable';
 import Text from '../Text';
-import Figures from './Figures';
+import Figures from '../Figures';
 import RequestCard from './RequestCard';
 import StatusBadge from './StatusBadge';
 

@@ -7,7 +7,7 @@ import Badge from '../Badge';
 import Panel from '../Panel';
 import QueryState from '../QueryState';
 import Text from '../Text';
-import Figures from './Figures';
+import Figures from '../Figures';
 
 export default function SalesSummary({ postId }) {
     return (

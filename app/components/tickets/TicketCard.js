@@ -8,7 +8,7 @@ import Card from '../Card';
 import Picture from '../media/Picture';
 import Note from '../Note';
 import Text from '../Text';
-import Figures from './Figures';
+import Figures from '../Figures';
 import TicketBadge from './TicketBadge';
 import TicketCode from './TicketCode';
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../styles';
-import Text from '../Text';
+import { space } from '../styles';
+import Text from './Text';
 
-/** A row of values, each under its small label: `{Date: 'Fri 8 Jan', Party: 4}`. */
+/** A row of small labels over their values. `values` maps each label to its text. */
 export default function Figures({ values }) {
     return (
         <View style={styles.row}>
             {Object.entries(values).map(([label, value]) => (
-                <View key={label} accessible style={layout.tight}>
+                <View key={label} accessible>
                     <Text variant="label">{label}</Text>
-                    <Text variant="heading">{value}</Text>
+                    <Text variant="name">{value}</Text>
                 </View>
             ))}
         </View>
