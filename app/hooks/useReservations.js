@@ -23,9 +23,11 @@ const listed = (id) =>
         .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
         .find((reservation) => reservation.id === id);
 
-/** Starts from the stored lists, so that a booking opens with no signal. */
-export const useReservation = (id) =>
-    useApiQuery(reservationKey(id), `/reservations/${id}`, { initialData: () => listed(id), staleTime: 0 });
+/** Starts from the stored lists, and keeps the upcoming one fresh, so that a new booking opens with no signal too. */
+export function useReservation(id) {
+    useReservations('upcoming');
+    return useApiQuery(reservationKey(id), `/reservations/${id}`, { initialData: () => listed(id), staleTime: 0 });
+}
 
 /** The last day's slots stay while the next load, so that the sheet does not jump. */
 export const useSlots = (venueId, query) =>
