@@ -45,7 +45,7 @@ function Details({ person, isMe }) {
     const hint =
         person.followStatus === 'pending'
             ? 'Their plans will show once they approve.'
-            : 'Follow to ask to see their plans.';
+            : 'Only followers whom they approve see their plans.';
     return (
         <>
             <FollowCounts person={person} />

@@ -1,5 +1,5 @@
 import Store from 'lucide-react-native/icons/store';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import EmptyState from '../components/EmptyState';
 import QueryState from '../components/QueryState';
 import ReviewForm from '../components/reviews/ReviewForm';
@@ -10,10 +10,14 @@ import { useReviewDraft } from '../hooks/useReviewDraft';
 import { mayReview } from '../hooks/useReviews';
 import { starsIn } from '../utils/stars';
 
-export default function WriteReviewScreen({ route }) {
+export default function WriteReviewScreen({ navigation, route }) {
     const { venueId } = route.params;
     const query = usePlace(venueId);
     const draft = useReviewDraft(venueId);
+
+    // The star that opened the form counts once: after a reload, the draft knows better.
+    const [firstStars] = useState(() => starsIn(route.params));
+    useEffect(() => navigation.setParams({ stars: undefined }), [navigation]);
 
     // Just after sign-in the cached place is still a guest's, without the review that there may be to edit.
     // Once the form is up, it keeps its place: a later refetch must not take away what is being typed.
@@ -21,7 +25,7 @@ export default function WriteReviewScreen({ route }) {
     if (!place && query.data && !query.isFetching) setPlace(query.data);
 
     if (place && draft && mayReview(place)) {
-        return <ReviewForm place={place} draft={draft} firstStars={starsIn(route.params)} />;
+        return <ReviewForm place={place} draft={draft} firstStars={firstStars} />;
     }
     return (
         <Screen title="Write a review" subtitle={query.data?.name}>

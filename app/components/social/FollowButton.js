@@ -1,7 +1,11 @@
 import RelationButton from './RelationButton';
 
 const STATES = {
-    none: () => ({ title: 'Follow', change: 'follow', variant: 'primary' }),
+    none: ({ isPrivate }) => ({
+        title: isPrivate ? 'Request to follow' : 'Follow',
+        change: 'follow',
+        variant: 'primary',
+    }),
     pending: () => ({
         title: 'Requested',
         change: 'unfollow',
