@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { drawPicture } from '../server/demo/art/index.js';
-import { button, press, see, shown, signUpAs } from './support/actions.js';
+import { button, fill, press, see, shown, signUp } from './support/actions.js';
 import { SMALL_PHONE } from './support/browser.js';
 import { snap, useWorld } from './support/world.js';
 
@@ -31,7 +31,7 @@ test('a guest reviews with a photo, the owner replies, and the author edits and 
     const page = await world.open({ path: place.path });
     await see(page, 'No reviews yet');
     await rate(page, '4 stars');
-    await signUpAs(page, 'Lucía');
+    await signUp(page, 'Lucía');
     await textBox(page).fill('Too short');
     await press(page, 'Post review');
     await see(page, 'Your review needs at least 10 characters.');
@@ -77,8 +77,7 @@ test('a draft survives a failed send, a restart and a sign-in', async () => {
     assert.equal(await textBox(page).inputValue(), TEXT);
 
     await ana.post('/auth/signout');
-    await page.getByLabel('Email', { exact: true }).fill(ana.email);
-    await page.getByLabel('Password', { exact: true }).fill(ana.password);
+    await fill(page, { Email: ana.email, Password: ana.password });
     await press(page, 'Sign in', 'Post review');
     await see(page, 'Review posted');
 

@@ -1,20 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { publishEvent } from '../server/testing/events.js';
-import { button, press, see, shown, signUpAs, tab } from './support/actions.js';
+import { button, openTab, press, see, shown, signUp } from './support/actions.js';
 import { SMALL_PHONE } from './support/browser.js';
 import { snap, useWorld } from './support/world.js';
 
 const world = useWorld();
-const signUp = (name) => world.server.signUp(name);
+const newMember = (name) => world.server.signUp(name);
 
 async function openPlace(name) {
-    const owner = await signUp('Owner');
+    const owner = await newMember('Owner');
     return { ...(await world.server.openVenue(owner, { name })), owner };
 }
 
 async function privatePerson(name) {
-    const person = await signUp(name);
+    const person = await newMember(name);
     await person.patch('/me', { isPrivate: true });
     return person;
 }
@@ -23,11 +23,11 @@ test('acceptance check 1: Guest save', async () => {
     const place = await openPlace('Café Norte');
     const page = await world.open({ path: `/app/place/${place.id}` });
     await press(page, 'Save');
-    await signUpAs(page, 'Ana');
+    await signUp(page, 'Ana');
     await page.getByRole('button', { name: 'Save', exact: true, pressed: true }).waitFor();
 
     await press(page, 'Back');
-    await tab(page, 'Profile').click();
+    await openTab(page, 'Profile');
     const saved = page.getByRole('region', { name: 'Saved' });
     await see(saved, 'Café Norte');
 
@@ -36,7 +36,11 @@ test('acceptance check 1: Guest save', async () => {
 });
 
 test('acceptance check 8: Private account', async () => {
-    const [a, b, place] = [await privatePerson('Alba Privada'), await signUp('Bruno'), await openPlace('Bar Secreto')];
+    const [a, b, place] = [
+        await privatePerson('Alba Privada'),
+        await newMember('Bruno'),
+        await openPlace('Bar Secreto'),
+    ];
     await a.post('/going', { targetId: place.id });
     const albas = await world.open({ as: a, path: '/app/profile', viewport: SMALL_PHONE });
     const brunos = await world.open({ as: b, path: '/app/profile' });
@@ -61,13 +65,13 @@ test("acceptance check 9: Who's going", async () => {
     const place = await openPlace('Sala Lechuza');
     const event = await publishEvent(world.server, place.owner, place);
     const path = `/app/post/${event.id}`;
-    await (await signUp('Pablo Público')).post('/going', { targetId: event.id });
+    await (await newMember('Pablo Público')).post('/going', { targetId: event.id });
 
     const hers = await world.open({ as: await privatePerson('Sara Secreta'), path, viewport: SMALL_PHONE });
     await press(hers, "I'm going");
     await see(hers, 'You');
 
-    const theirs = await world.open({ as: await signUp('Someone Else'), path });
+    const theirs = await world.open({ as: await newMember('Someone Else'), path });
     await see(theirs, '+1 others');
     await see(theirs, 'Pablo Público');
     assert.ok(!(await theirs.content()).includes('Sara'));
@@ -75,7 +79,7 @@ test("acceptance check 9: Who's going", async () => {
 
 test('acceptance check 10: Achievement', async () => {
     const place = await openPlace('Casa Almez');
-    const page = await world.open({ as: await signUp('Ana'), path: `/app/place/${place.id}` });
+    const page = await world.open({ as: await newMember('Ana'), path: `/app/place/${place.id}` });
     await press(page, 'Write review');
     await page.getByRole('radio', { name: '5 stars' }).click();
     await page.getByLabel('Your review').fill('Order the croquetas twice.');
@@ -89,7 +93,7 @@ test('a guest says that they are going tomorrow, then takes it back', async () =
     const place = await openPlace('La Azotea');
     const page = await world.open({ path: `/app/place/${place.id}`, viewport: SMALL_PHONE });
     await press(page, "I'm going");
-    await signUpAs(page, 'Gael');
+    await signUp(page, 'Gael');
     await press(page, 'Tomorrow', "I'm going · Tomorrow");
     await see(page, 'You');
 
@@ -103,7 +107,8 @@ test('a guest says that they are going tomorrow, then takes it back', async () =
 
 test('going public says how many requests it will approve', async () => {
     const person = await privatePerson('Nora');
-    for (const name of ['Fan One', 'Fan Two']) await (await signUp(name)).post('/follows', { followeeId: person.id });
+    for (const name of ['Fan One', 'Fan Two'])
+        await (await newMember(name)).post('/follows', { followeeId: person.id });
     const page = await world.open({ as: person, path: '/app/profile' });
     const privacy = page.getByRole('switch', { name: 'Private account' });
 
@@ -119,9 +124,9 @@ test('going public says how many requests it will approve', async () => {
 });
 
 test("blocking hides a person's review, and the list lifts it", async () => {
-    const [place, pest] = [await openPlace('Café Ruido'), await signUp('Pest')];
+    const [place, pest] = [await openPlace('Café Ruido'), await newMember('Pest')];
     await pest.post('/reviews', { venueId: place.id, stars: 1, text: 'Something unpleasant.' });
-    const page = await world.open({ as: await signUp('Ana'), path: `/app/place/${place.id}` });
+    const page = await world.open({ as: await newMember('Ana'), path: `/app/place/${place.id}` });
 
     await press(page, /^Pest/, 'Block Pest', 'Block');
     await see(page, 'You blocked this person');
@@ -129,7 +134,7 @@ test("blocking hides a person's review, and the list lifts it", async () => {
     await page.getByText('Something unpleasant.').waitFor({ state: 'detached' });
 
     await press(page, 'Back');
-    await tab(page, 'Profile').click();
+    await openTab(page, 'Profile');
     await press(page, 'Blocked people', 'Unblock Pest');
     await see(page, 'Nobody is blocked');
 });

@@ -4,7 +4,9 @@ const whole = (name) => ({ exact: typeof name === 'string' });
 
 export const button = (page, name) => page.getByRole('button', { name, ...whole(name) });
 
-export const see = (page, text) => page.getByText(text, whole(text)).filter({ visible: true }).first().waitFor();
+export const shown = (page, text) => page.getByText(text, whole(text)).filter({ visible: true });
+
+export const see = (page, text) => shown(page, text).first().waitFor();
 
 /** Presses each in turn. Of buttons with one name, the last is the one on top: a dialog's or a sheet's. */
 export async function press(page, ...names) {
