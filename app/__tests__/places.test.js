@@ -36,7 +36,10 @@ test('a place opens from its cached card with no connection', async () => {
 });
 
 test('door staff get the scanner and nothing else', async () => {
-    await openApp({ as: await signIn('door') });
+    const [owner, dora] = [await signIn('owner'), await signUp('Dora')];
+    const invitation = await owner.post(`/venues/${owner.user.venues[0].id}/staff`, { handle: dora.user.handle });
+    await dora.post(`/staff/${invitation.id}/accept`);
+    await openApp({ as: dora });
     await press('Business', 'tab');
     await screen.findByRole('button', { name: 'Scan tickets' });
     expect(screen.queryByText('Opening hours')).toBeNull();

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/ActionBar';
 import HoursPanel from '../components/hours/HoursPanel';
@@ -16,12 +17,17 @@ import GoingButton from '../components/social/GoingButton';
 import GoingList from '../components/social/GoingList';
 import { useRecordView } from '../hooks/useInteractions';
 import { usePlaceAtOnce } from '../hooks/usePlace';
-import { layout, space } from '../styles';
+import { layout, sizes, space } from '../styles';
+
+// The floating top bar, on a phone with the deepest notch.
+const BAR_CLEARANCE = 120;
 
 export default function PlaceScreen({ route }) {
     const { id } = route.params;
     const { query, place } = usePlaceAtOnce(id);
     const { fade, scrollProps } = useScrollFade();
+    const scroller = useRef(null);
+    const voices = useRef(null);
     useRecordView(id);
 
     if (!place) {
@@ -31,6 +37,9 @@ export default function PlaceScreen({ route }) {
             </Screen>
         );
     }
+
+    const showReviews = () =>
+        voices.current?.measure((_, y) => scroller.current?.scrollTo({ y: y + sizes.hero - BAR_CLEARANCE }));
 
     const actions = (
         <ActionBar row>
@@ -48,14 +57,14 @@ export default function PlaceScreen({ route }) {
     return (
         <View style={layout.fill}>
             <PlaceTopBar id={id} type="venue" title={place.name} fade={fade} />
-            <Screen padded={false} footer={actions} {...scrollProps}>
+            <Screen ref={scroller} padded={false} footer={actions} {...scrollProps}>
                 <MediaCarousel
                     media={place.media ?? [place.cover].filter(Boolean)}
                     category={place.category}
                     seed={id}
                 />
                 <View style={styles.body}>
-                    <PlaceHeading place={place} />
+                    <PlaceHeading place={place} onShowReviews={showReviews} />
                     <HoursPanel place={place} />
                     <QueryState query={query} compact>
                         {() => (
@@ -64,7 +73,7 @@ export default function PlaceScreen({ route }) {
                                 <PlacePosts place={place} />
                                 <GoingList targetId={id} />
                                 <AboutPanel place={place} />
-                                <PlaceVoices place={place} />
+                                <PlaceVoices ref={voices} place={place} />
                                 <PlaceFooter place={place} />
                             </>
                         )}

@@ -58,9 +58,7 @@ function PinEditor({ venue }) {
 
     return (
         <Screen title="Place your pin" subtitle={isNew ? 'Step 2 of 2' : venue.name} footer={footer}>
-            <Text color="secondary">
-                Show where {venue.address ?? venue.name} is. Directions will lead to this pin.
-            </Text>
+            <Text color="secondary">Directions to {venue.address ?? venue.name} will lead to this pin.</Text>
             <PinPicker
                 city={findCity(venue.city)}
                 category={venue.category}

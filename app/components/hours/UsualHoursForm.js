@@ -10,12 +10,13 @@ import SubmitButton from '../SubmitButton';
 import SwitchRow from '../SwitchRow';
 import WeekField from './WeekField';
 
-const IMPORTED_EXTRAS = ['seasons', 'holidays', 'note'];
+const hasImportedRules = ({ schedule, hours }) =>
+    Boolean(schedule?.week && (schedule.seasons || schedule.holidays || schedule.note || !hours));
 
 /** The hours screen around the usual week. `children` follow it, and save by themselves. */
 export default function UsualHoursForm({ venue, children }) {
     const { saveUsualHours } = useHoursChanges(venue.id);
-    const saved = { hours: venue.hours, kitchenHours: hoursFromWeek(venue.schedule?.kitchen) };
+    const saved = { hours: hoursFromWeek(venue.schedule?.week), kitchenHours: hoursFromWeek(venue.schedule?.kitchen) };
 
     const saveBar = (
         <ActionBar>
@@ -27,10 +28,10 @@ export default function UsualHoursForm({ venue, children }) {
         <Form initialValues={saved} enableReinitialize schema={usualHours} onSubmit={saveUsualHours}>
             {({ values, dirty, setFieldValue, setValues }) => (
                 <Screen title="Opening hours" subtitle={venue.name} footer={dirty && saveBar}>
-                    {IMPORTED_EXTRAS.some((extra) => venue.schedule?.[extra]) && (
+                    {hasImportedRules(venue) && (
                         <Note>
-                            These hours came from OpenStreetMap with rules for seasons or holidays. Saving your own week
-                            replaces those rules.
+                            These hours came from OpenStreetMap, with details such as seasons or holidays that are not
+                            shown here. Saving your own week replaces them.
                         </Note>
                     )}
                     {!values.hours && (

@@ -21,8 +21,8 @@ export default function ClaimSheet({ place, onClose, onSent = onClose }) {
         <Sheet title={`Claim ${place.name}`} onClose={onClose}>
             <Form initialValues={{ evidence: '' }} schema={newClaim} onSubmit={handleSubmit}>
                 <Text color="secondary">
-                    It's free, and the place keeps its reviews. A person checks each claim before the page becomes
-                    yours.
+                    It's free, and the place keeps other people's reviews. A person checks each claim before the page
+                    becomes yours.
                 </Text>
                 <FormField
                     name="evidence"

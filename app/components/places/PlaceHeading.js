@@ -5,17 +5,18 @@ import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import { callPhone, openLink } from '../../services/links';
 import { openScreen } from '../../services/navigation';
-import { layout, space } from '../../styles';
+import { layout, sizes, space } from '../../styles';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import DirectionsChip from '../map/DirectionsChip';
 import Note from '../Note';
 import WriteReviewChip from '../reviews/WriteReviewChip';
+import Tappable from '../Tappable';
 import Text from '../Text';
 import PlaceFacts from './PlaceFacts';
 import Rating from './Rating';
 
-export default function PlaceHeading({ place }) {
+export default function PlaceHeading({ place, onShowReviews }) {
     return (
         <View style={styles.heading}>
             <View style={layout.tight}>
@@ -23,7 +24,11 @@ export default function PlaceHeading({ place }) {
                     <Text variant="display" role="heading" style={layout.shrink}>
                         {place.name}
                     </Text>
-                    <Rating average={place.ratingAvg} count={place.ratingCount} />
+                    {place.ratingCount > 0 && (
+                        <Tappable onPress={onShowReviews} accessibilityHint="Goes to the reviews" style={styles.rating}>
+                            <Rating average={place.ratingAvg} count={place.ratingCount} />
+                        </Tappable>
+                    )}
                 </View>
                 <PlaceFacts place={place} mostCuisines={3} />
             </View>
@@ -47,5 +52,7 @@ export default function PlaceHeading({ place }) {
 
 const styles = StyleSheet.create({
     heading: { gap: space.sm, marginBottom: -space.xs },
+    // A full-size target that takes no more room than the name's line.
+    rating: { minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.sm },
     nameLine: { justifyContent: 'space-between', rowGap: space.xs },
 });

@@ -10,10 +10,10 @@ const TABS = [
     { value: 'community', label: 'Community' },
 ];
 
-export default function PlaceVoices({ place }) {
+export default function PlaceVoices({ place, ref }) {
     const [tab, setTab] = useState('reviews');
     return (
-        <View style={layout.stack}>
+        <View ref={ref} collapsable={false} style={layout.stack}>
             <Segments options={TABS} value={tab} onChange={setTab} />
             {tab === 'reviews' ? <ReviewsTab place={place} /> : <CommentsTab place={place} />}
         </View>

@@ -7,6 +7,7 @@ import { inTransaction } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
 import { boolean } from '../../http/shapes.js';
 import { notify } from '../notices/service.js';
+import { removeReview } from '../reviews/service.js';
 import { toVenueCard, VENUE_CARD_COLUMNS } from '../venues/card.js';
 import { editVenue, requireVenue, startsWithReservations } from '../venues/service.js';
 
@@ -86,11 +87,22 @@ function tellDeclined(ctx, userId, venue) {
     return notify(ctx, userId, 'Claim declined', body, { screen: 'Place', params: { id: venue.id } });
 }
 
+/** An owner's review of their own place is not allowed, whenever it was written. */
+async function dropOwnReview(ctx, { venueId, userId }) {
+    const own = ctx.db
+        .selectFrom('reviews')
+        .select('id')
+        .where((where) => where.and({ venueId, userId }));
+    const review = await own.executeTakeFirst();
+    if (review) await removeReview(ctx, review.id);
+}
+
 /** Hands the place over, and declines whoever else was waiting for it. */
 export const approveClaim = (outerCtx, claim) =>
     editVenue(outerCtx, claim.venueId, async (ctx, venue) => {
         await settleOne(ctx.db, claim, 'approved');
         if (venue.ownerId) throw alreadyOwned();
+        await dropOwnReview(ctx, claim);
         for (const rival of await settle(ctx.db, 'declined', { venueId: venue.id })) {
             await tellDeclined(ctx, rival.userId, venue);
         }

@@ -22,10 +22,14 @@ export const venueDetails = extend(venueCard, {
     isSuspended: boolean,
 });
 
+/** Pairs cannot tell of an unknown day or an open end, so a week with one is given only as `schedule`. */
+const exactHours = (week) =>
+    week?.every((day) => day?.every((opening) => opening.length === 2)) ? hoursFromWeek(week) : null;
+
 /** A venue's own fields, for its page and its editors. */
 export const toVenueDetails = (venue, now, origin) => ({
     ...toVenueCard(venue, now, origin),
     today: toLocal(now, venue.zone).slice(0, 10),
-    hours: hoursFromWeek(venue.schedule?.week),
+    hours: exactHours(venue.schedule?.week),
     isSuspended: venue.suspendedAt !== null,
 });

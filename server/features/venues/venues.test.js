@@ -174,9 +174,10 @@ test('an imported place is offered, claimed, and handed to one claimant by an op
     assert.equal((await ana.get(`/venues/${id}`)).isClaimPending, true);
     await assert.rejects(ana.post(`/claims/${anas.id}/approve`), { status: 403 });
 
+    await ana.post('/reviews', { venueId: id, stars: 5, text: 'The best bar in the city.' });
     await operator.post(`/claims/${anas.id}/approve`);
-    const { isOwner, reservable } = await ana.get(`/venues/${id}`);
-    assert.deepEqual([isOwner, reservable, await offered()], [true, true, []]);
+    const { isOwner, reservable, ratingCount } = await ana.get(`/venues/${id}`);
+    assert.deepEqual([isOwner, reservable, ratingCount, await offered()], [true, true, 0, []]);
     assert.equal((await ben.get('/notices')).items[0].title, 'Claim declined');
     await assert.rejects(operator.post(`/claims/${bens.id}/approve`), { code: 'claim_decided' });
     await assert.rejects(claim(ben), { code: 'already_owned' });
