@@ -66,7 +66,7 @@ test('each route admits exactly the people that its rule names', async () => {
 // Routes for any member that turn some away for a reason of their own.
 function narrowedInside(route, role) {
     if (nameOf(route) === 'GET /reservations') return ['member', 'staff', 'rival', 'operator'].includes(role);
-    return nameOf(route) === 'POST /reviews' && ['owner', 'staff'].includes(role);
+    return ['POST /reviews', 'PUT /reviews/:id/helpful'].includes(nameOf(route)) && ['owner', 'staff'].includes(role);
 }
 
 test('a route with no access rule cannot be served', () => {

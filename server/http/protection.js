@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@city-plans/rules/constants.js';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '../errors.js';
 import { remoteAddress } from './address.js';
 
@@ -27,6 +27,8 @@ export async function registerProtection(app, config) {
     await app.register(rateLimit, {
         max: config.requestsPerMinute,
         timeWindow: MINUTE_MS,
+        // A client that has already hung up has no address.
+        keyGenerator: (request) => normalizeIP(request.ip ?? '', 64),
         allowList: (request) => remoteAddress(request) === null,
         errorResponseBuilder: () => new Refusal(429, 'rate_limited', 'Too many requests. Wait a minute and try again.'),
     });
