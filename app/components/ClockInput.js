@@ -71,5 +71,11 @@ export default function ClockInput({ mode, label, value, onChange, min, max }) {
 }
 
 const styles = StyleSheet.create({
-    scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.sm, backgroundColor: colors.scrim },
+    scrim: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: space.sm,
+        backgroundColor: colors.scrim,
+    },
 });

@@ -37,7 +37,12 @@ export default function Header({ title, subtitle, right, isTab }) {
                 {right}
             </View>
             {isTab && (
-                <LinearGradient colors={gradients.rule} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} style={styles.rule} />
+                <LinearGradient
+                    colors={gradients.rule}
+                    start={{ x: 0, y: 0 }}
+                    end={{ x: 1, y: 0 }}
+                    style={styles.rule}
+                />
             )}
         </View>
     );

@@ -10,6 +10,8 @@ export default function MemberScreen({ title, invitation, children }) {
     const userQuery = useQuery({ ...ME_QUERY, enabled: isSignedIn });
     if (user) return children(user);
     return (
-        <Screen title={title}>{isSignedIn ? <QueryState query={userQuery} /> : <SignInInvitation {...invitation} />}</Screen>
+        <Screen title={title}>
+            {isSignedIn ? <QueryState query={userQuery} /> : <SignInInvitation {...invitation} />}
+        </Screen>
     );
 }

@@ -26,7 +26,10 @@ export function usePagedQuery(queryKey, path, { query, ...options } = {}) {
  * A write. Success refetches the `invalidates` keys and shows `success`; a failure drops a banner,
  * unless it is `quiet` because a form or the screen shows it.
  */
-export function useWrite(mutationFn, { invalidates = [], success, quiet = false, onSuccess, onError, ...options } = {}) {
+export function useWrite(
+    mutationFn,
+    { invalidates = [], success, quiet = false, onSuccess, onError, ...options } = {},
+) {
     const { showBanner, showError } = useBanner();
     return useMutation({
         mutationFn,

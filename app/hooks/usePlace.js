@@ -24,7 +24,11 @@ function cachedCard(id) {
         .getQueryCache()
         .getAll()
         .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-    const card = findCard(newestFirst.map((query) => query.state.data), id, CARD_DEPTH + 1);
+    const card = findCard(
+        newestFirst.map((query) => query.state.data),
+        id,
+        CARD_DEPTH + 1,
+    );
     return card && { ...card, isPartial: true };
 }
 

@@ -47,7 +47,13 @@ export default function EditProfileScreen({ navigation }) {
                             autoCapitalize="none"
                             autoCorrect={false}
                         />
-                        <FormField name="bio" label="Bio" multiline maxLength={BIO_MAX} hint={`Up to ${BIO_MAX} characters.`} />
+                        <FormField
+                            name="bio"
+                            label="Bio"
+                            multiline
+                            maxLength={BIO_MAX}
+                            hint={`Up to ${BIO_MAX} characters.`}
+                        />
                         <FormField name="city" label="Home city" as={CityField} />
                     </Screen>
                 </Form>

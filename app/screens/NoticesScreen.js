@@ -28,7 +28,11 @@ export default function NoticesScreen() {
     useFocusEffect(useCallback(() => markNoticesRead, []));
 
     const empty = (
-        <EmptyState icon={Bell} title="Nothing yet" message="News of your reservations, tickets and friends lands here." />
+        <EmptyState
+            icon={Bell}
+            title="Nothing yet"
+            message="News of your reservations, tickets and friends lands here."
+        />
     );
 
     return (

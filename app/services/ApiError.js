@@ -6,8 +6,7 @@ export default class ApiError extends Error {
     }
 }
 
-export const offlineError = () =>
-    new ApiError({ code: 'offline', message: "You're offline. Connect and try again." });
+export const offlineError = () => new ApiError({ code: 'offline', message: "You're offline. Connect and try again." });
 
 /** What to tell the user about a failure; null when they chose it, by closing the sign-in screen or cancelling. */
 export function messageOf(error) {

@@ -23,7 +23,8 @@ export async function findPosition({ ask }) {
             : Location.getForegroundPermissionsAsync());
         if (!granted) return { status: 'denied', position: null };
 
-        const { coords } = (await Location.getLastKnownPositionAsync({ maxAge: 5 * MINUTE_MS })) ?? (await currentFix());
+        const { coords } =
+            (await Location.getLastKnownPositionAsync({ maxAge: 5 * MINUTE_MS })) ?? (await currentFix());
         return { status: 'granted', position: { lat: round(coords.latitude), lng: round(coords.longitude) } };
     } catch {
         return { status: 'unavailable', position: null };

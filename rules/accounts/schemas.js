@@ -28,7 +28,8 @@ const code = () =>
         .matches(/^\d{6}$/, 'Enter the six digits that we sent you.')
         .label('Code');
 
-const requiredWithoutPhone = (field) => field.when('phone', ([number], schema) => (number ? schema : schema.required()));
+const requiredWithoutPhone = (field) =>
+    field.when('phone', ([number], schema) => (number ? schema : schema.required()));
 
 export const signUp = object({
     displayName: requiredWithoutPhone(displayName()),

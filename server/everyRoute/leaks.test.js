@@ -12,15 +12,13 @@ let rows, zelda, strangers, friend, secrets;
 
 const stage = useRehearsal(async (server) => {
     rows = await sampleRows(server, await server.signIn('owner'));
-    const { token } = await server.guest
-        .post('/auth/signup', { phone: '+34612345678' })
-        .then(() =>
-            server.guest.post('/auth/verify-code', {
-                phone: '+34612345678',
-                code: '000000',
-                displayName: 'Zelda Hidden',
-            }),
-        );
+    const { token } = await server.guest.post('/auth/signup', { phone: '+34612345678' }).then(() =>
+        server.guest.post('/auth/verify-code', {
+            phone: '+34612345678',
+            code: '000000',
+            displayName: 'Zelda Hidden',
+        }),
+    );
     const me = await server.guest.request({ url: '/me', headers: { authorization: `Bearer ${token}` } });
     zelda = await server.clientOf(me.json().id);
     await zelda.patch('/me', { isPrivate: true });

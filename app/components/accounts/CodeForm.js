@@ -22,7 +22,12 @@ export default function CodeForm({ flow, request, onBack }) {
             onSubmit={(values) => send(flow.answerStep, values)}
         >
             <Note>{flow.describeSent(request)} It works for 10 minutes.</Note>
-            <FormField {...FIELDS.code} autoFocus last={!flow.setsPassword} hint={demo && 'In this demo, use 000000.'} />
+            <FormField
+                {...FIELDS.code}
+                autoFocus
+                last={!flow.setsPassword}
+                hint={demo && 'In this demo, use 000000.'}
+            />
             {flow.setsPassword && <FormField {...FIELDS.newPassword} label="New password" last />}
             <SubmitButton title={flow.setsPassword ? 'Set password and sign in' : 'Continue'} />
             <Button variant="link" title="Send a new code" busy={resend.isPending} onPress={resend.mutate} />

@@ -17,6 +17,12 @@ export const FIELDS = {
         autoComplete: 'new-password',
         hint: 'At least 8 characters.',
     },
-    phone: { name: 'phone', label: 'Phone number', autoComplete: 'tel', inputMode: 'tel', placeholder: '+34 612 345 678' },
+    phone: {
+        name: 'phone',
+        label: 'Phone number',
+        autoComplete: 'tel',
+        inputMode: 'tel',
+        placeholder: '+34 612 345 678',
+    },
     code: { name: 'code', label: 'Code', autoComplete: 'one-time-code', inputMode: 'numeric', maxLength: 6 },
 };

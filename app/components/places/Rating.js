@@ -9,7 +9,12 @@ export default function Rating({ average, count }) {
     if (!count) return null;
     const score = average.toFixed(1);
     return (
-        <View accessible role="img" aria-label={`Rated ${score} from ${countOf(count, 'review')}`} style={styles.rating}>
+        <View
+            accessible
+            role="img"
+            aria-label={`Rated ${score} from ${countOf(count, 'review')}`}
+            style={styles.rating}
+        >
             <Star size={14} color={colors.warning} fill={colors.warning} />
             <Text bold>{score}</Text>
             <Text variant="meta">({count})</Text>

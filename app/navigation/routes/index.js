@@ -12,4 +12,17 @@ import social from './social';
 import tickets from './tickets';
 
 /** Every stack screen, as `{name, component, path, options}`. */
-export const ROUTES = [accounts, discovery, door, media, menus, metrics, moderation, places, reservations, reviews, social, tickets].flat();
+export const ROUTES = [
+    accounts,
+    discovery,
+    door,
+    media,
+    menus,
+    metrics,
+    moderation,
+    places,
+    reservations,
+    reviews,
+    social,
+    tickets,
+].flat();

@@ -19,7 +19,11 @@ const hashCode = (destination, code) => hashOf(`${destination} ${code}`);
 
 function requireSender({ adapters }) {
     if (!adapters.sendCode) {
-        throw new Refusal(403, 'codes_off', "This server can't send codes, so phone sign-in and password reset are off.");
+        throw new Refusal(
+            403,
+            'codes_off',
+            "This server can't send codes, so phone sign-in and password reset are off.",
+        );
     }
 }
 

@@ -5,7 +5,10 @@ import { venueDetails } from '../venues/details.js';
 import { PARTS } from './parts.js';
 import { readPlace } from './service.js';
 
-const place = extend(venueDetails, Object.assign({ isOwner: boolean, isStaff: boolean }, ...PARTS.map((part) => part.shape)));
+const place = extend(
+    venueDetails,
+    Object.assign({ isOwner: boolean, isStaff: boolean }, ...PARTS.map((part) => part.shape)),
+);
 
 export default [
     {

@@ -5,7 +5,10 @@ import { PARTS } from './parts.js';
 async function isStaffOf({ db }, venue, viewer) {
     if (!viewer || !venue.ownerId) return false;
     const role = { venueId: venue.id, userId: viewer.id, status: 'active' };
-    const found = db.selectFrom('staff').select('id').where((where) => where.and(role));
+    const found = db
+        .selectFrom('staff')
+        .select('id')
+        .where((where) => where.and(role));
     return Boolean(await found.executeTakeFirst());
 }
 

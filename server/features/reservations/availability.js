@@ -7,8 +7,6 @@ import { toInstant, toLocal, whenClockReaches } from '../../time/zone.js';
 import { loadFloor, loadFloors } from './queries.js';
 import { cancelUntil } from './view.js';
 
-export { SEARCH_REACH_MINUTES };
-
 const DAYS_A_LOOK = 7;
 
 export const todayAt = (venue, now) => toLocal(now, venue.zone).slice(0, 10);

@@ -1,6 +1,6 @@
 import { WEEK_MINUTES } from '@city-plans/rules/hours/wallClock.js';
 import { sql } from 'kysely';
-import { SEARCH_REACH_MINUTES } from '../reservations/availability.js';
+import { SEARCH_REACH_MINUTES } from '@city-plans/rules/reservations/limits.js';
 import { freeTimesForVenues } from '../reservations/service.js';
 import { weekMinuteOf } from './filters.js';
 

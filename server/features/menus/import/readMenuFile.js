@@ -44,20 +44,18 @@ function chooseTables(tables) {
 }
 
 function listColumns(tables) {
-    const columns = tables
-        .toReversed()
-        .flatMap((table) =>
-            table.columns.map(({ key, header, role, examples }) => [
+    const columns = tables.toReversed().flatMap((table) =>
+        table.columns.map(({ key, header, role, examples }) => [
+            key,
+            {
                 key,
-                {
-                    key,
-                    header: clip(header, 60),
-                    role,
-                    examples: examples.map((text) => clip(text, 60)),
-                    sheet: table.label,
-                },
-            ]),
-        );
+                header: clip(header, 60),
+                role,
+                examples: examples.map((text) => clip(text, 60)),
+                sheet: table.label,
+            },
+        ]),
+    );
     return [...new Map(columns).values()].sort((a, b) => a.key.localeCompare(b.key, 'en', { numeric: true }));
 }
 
