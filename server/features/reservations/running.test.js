@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { before, beforeEach, describe, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 import { noticeTitles, openRestaurant, table, TOMORROW } from '../../testing/bookings.js';
 import { hireDoorStaff } from '../../testing/staff.js';
 import { everyDay, TEST_NOW, useTestServer } from '../../testing/testServer.js';
@@ -12,10 +12,10 @@ const idsOf = ({ items }) => items.map(({ id }) => id);
 
 describe('running the book', () => {
     let ana, ben;
-    before(async () => (ben = await server.signUp('Ben')));
     beforeEach(async () => {
         server.clock.set(TEST_NOW);
         ana = await server.signUp('Ana Ruiz');
+        ben = await server.signUp('Ben');
     });
 
     test('the inbox lists requests soonest first, and each answer reaches the guest once', async () => {
