@@ -26,16 +26,24 @@ export async function runCli(args, env) {
     return { code: await command.ended, output: command.output };
 }
 
+async function encodeBody(payload) {
+    if (payload === undefined || typeof payload === 'string') return { bytes: payload };
+    if (!(payload instanceof FormData)) return { type: 'application/json', bytes: JSON.stringify(payload) };
+    // undici cannot send Node's own FormData.
+    const encoded = new Response(payload);
+    return { type: encoded.headers.get('content-type'), bytes: Buffer.from(await encoded.arrayBuffer()) };
+}
+
 /** Stands in for Fastify's `inject`, over HTTP, so that the same API clients work on another process. */
 export function overHttp(address, connections = 64) {
     const pool = new Pool(address, { connections });
     async function inject({ method, url, query, payload, headers }) {
-        const isJson = payload !== undefined && !(payload instanceof FormData) && typeof payload !== 'string';
+        const { type, bytes } = await encodeBody(payload);
         const reply = await pool.request({
             method,
             path: query ? `${url}?${new URLSearchParams(query)}` : url,
-            headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },
-            body: isJson ? JSON.stringify(payload) : payload,
+            headers: { ...(type && { 'content-type': type }), ...headers },
+            body: bytes,
         });
         const rawPayload = Buffer.from(await reply.body.arrayBuffer());
         const body = rawPayload.toString();
