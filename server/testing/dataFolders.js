@@ -61,12 +61,16 @@ async function administer(statement) {
 
 /**
  * Settings for a throwaway database and media folder, and `discard` to remove them. The database is PostgreSQL when
- * TEST_DATABASE_URL names a server, unless `embedded` is asked for.
+ * TEST_DATABASE_URL names a server, unless `embedded` is asked for. One that is not `migrated` has no tables yet.
  */
-export async function throwawayData({ demoCity = false, embedded = !process.env.TEST_DATABASE_URL } = {}) {
+export async function throwawayData({
+    demoCity = false,
+    embedded = !process.env.TEST_DATABASE_URL,
+    migrated = true,
+} = {}) {
     const DATA_DIR = temporaryFolder();
     if (embedded) {
-        fs.cpSync(await templateFolder(demoCity), DATA_DIR, { recursive: true });
+        if (migrated) fs.cpSync(await templateFolder(demoCity), DATA_DIR, { recursive: true });
         return { env: { DATA_DIR }, discard: async () => removeFolder(DATA_DIR) };
     }
 
