@@ -12,21 +12,26 @@ const OUT_OF_SIGHT_MS = 3000;
 export const useDoorEvents = (venueId) =>
     useApiQuery(['door', 'events', venueId], `/venues/${venueId}/door-events`, { meta: { persist: true } });
 
-/** One event's door: its list, this phone's entries that the list does not show yet, and the latest verdict. */
-export function useDoor(postId) {
-    const local = { networkMode: 'always', staleTime: 0 };
-    const list = useQuery({
+// These read what the phone has stored, so they run with no signal too.
+const LOCAL = { networkMode: 'always', staleTime: 0 };
+
+export const useDoorList = (postId, options) =>
+    useQuery({
         queryKey: ['door', 'list', postId],
         queryFn: () => loadDoorList(postId),
-        refetchInterval: REFRESH_MS,
         refetchOnReconnect: true,
-        ...local,
+        ...LOCAL,
+        ...options,
     });
+
+/** One event's door: its list, this phone's entries that the list does not show yet, and the latest verdict. */
+export function useDoor(postId) {
+    const list = useDoorList(postId, { refetchInterval: REFRESH_MS });
     const entries = useQuery({
         queryKey: ['door', 'entries', postId, list.dataUpdatedAt],
         queryFn: async () => (await readDoorLog()).filter((scan) => scan.postId === postId),
         gcTime: 0,
-        ...local,
+        ...LOCAL,
     });
     const [verdict, setVerdict] = useState(null);
     const lastSeen = useRef(new Map());

@@ -1,9 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useApiQuery } from './useApi';
 
 export const useMetrics = (postId, days) =>
-    useApiQuery(['metrics', postId, days], `/metrics/${postId}`, {
-        query: { days },
-        staleTime: 0,
-        placeholderData: keepPreviousData,
-    });
+    useApiQuery(['metrics', postId, days], `/metrics/${postId}`, { query: { days }, staleTime: 0 });

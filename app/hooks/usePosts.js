@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { http, newIdempotencyKey } from '../services/http';
+import { createOnce } from '../services/creation';
+import { http } from '../services/http';
 import { queryClient } from '../services/queryClient';
 import { useApiQuery, usePagedQuery, useWrite } from './useApi';
 
@@ -28,11 +29,20 @@ export function useOrders(id, q) {
     return usePagedQuery(['sales', id, 'orders', q], `/posts/${id}/orders`, { query: { q }, ...live });
 }
 
-/** Creates a post when there is no `id`. Sending a new one again after a timeout does not make a second. */
+/** The post may have been on sale meanwhile, so a ticket type that keeps its name keeps its buyers. */
+async function amendNewPost({ id }, fields) {
+    const saved = (await http.get(`/posts/${id}`)).ticketTypes;
+    const ticketTypes = fields.ticketTypes.map((type) => {
+        const index = saved.findIndex(({ name }) => name === type.name.trim());
+        return index < 0 ? type : { ...type, id: saved.splice(index, 1)[0].id };
+    });
+    return http.patch(`/posts/${id}`, { ...fields, ticketTypes });
+}
+
+/** Creates a post when there is no `id`. */
 export function useSavePost(id) {
-    const [idempotencyKey] = useState(newIdempotencyKey);
-    const save = (fields) =>
-        id ? http.patch(`/posts/${id}`, fields) : http.post('/posts', fields, { idempotencyKey });
+    const [create] = useState(() => createOnce('/posts', amendNewPost));
+    const save = (fields) => (id ? http.patch(`/posts/${id}`, fields) : create(fields));
     return useWrite(save, {
         quiet: true,
         invalidates: SHOWN_IN,

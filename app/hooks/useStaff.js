@@ -1,11 +1,12 @@
 import { http } from '../services/http';
 import { useApiQuery, useWrite } from './useApi';
 
-const invalidates = [['staff'], ['me']];
+const invalidates = [['notices'], ['me']];
 
-export const useStaff = (venueId) => useApiQuery(['staff', venueId], `/venues/${venueId}/staff`, { staleTime: 0 });
+// Both lists are under `notices`, because an invitation or its answer arrives with one, which refreshes them.
+export const useStaff = (venueId) =>
+    useApiQuery(['notices', 'staff', venueId], `/venues/${venueId}/staff`, { staleTime: 0 });
 
-// Under `notices`, because an invitation arrives with one and that refreshes them.
 export const useStaffInvitations = () => useApiQuery(['notices', 'staff invitations'], '/staff/invitations');
 
 export const useInviteStaff = (venueId) =>
@@ -13,9 +14,8 @@ export const useInviteStaff = (venueId) =>
 
 export const useAcceptInvitation = () =>
     useWrite((id) => http.post(`/staff/${id}/accept`), {
-        invalidates: [...invalidates, ['notices']],
+        invalidates,
         success: 'The scanner is in your Business tab',
     });
 
-export const useRemoveStaff = () =>
-    useWrite((id) => http.delete(`/staff/${id}`), { invalidates: [...invalidates, ['notices']] });
+export const useRemoveStaff = () => useWrite((id) => http.delete(`/staff/${id}`), { invalidates });

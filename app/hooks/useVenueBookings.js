@@ -2,13 +2,21 @@ import { http } from '../services/http';
 import { useAffectedBookings } from './useAffectedBookings';
 import { useApiQuery, usePagedQuery, useWrite } from './useApi';
 
+// A failed refresh is tried again by itself: nobody on the floor has a hand free to pull down.
+const RETRY_MS = 10_000;
+const refetchInterval = ({ state }) => state.status === 'error' && RETRY_MS;
+
 export const useRequests = (venueId) =>
-    usePagedQuery(['reservations', 'requests', venueId], `/venues/${venueId}/requests`, { query: { limit: 5 } });
+    usePagedQuery(['reservations', 'requests', venueId], `/venues/${venueId}/requests`, {
+        query: { limit: 5 },
+        refetchInterval,
+    });
 
 /** With no `date`, the evening under way at the venue. */
 export const useDayBook = (venueId, date) =>
     useApiQuery(['reservations', 'day', venueId, date ?? 'today'], `/venues/${venueId}/reservations`, {
         query: { date },
+        refetchInterval,
     });
 
 export const useBookingSettings = (venueId) =>

@@ -1,6 +1,7 @@
 import { findCity } from '@city-plans/rules/cities/index.js';
 import { useState } from 'react';
-import { http, newIdempotencyKey } from '../services/http';
+import { createOnce } from '../services/creation';
+import { http } from '../services/http';
 import { queryClient } from '../services/queryClient';
 import { useWrite } from './useApi';
 
@@ -19,11 +20,19 @@ function roughPosition({ city, area }) {
     return { lat, lng };
 }
 
+/** A venue's city cannot be changed, so one that was made from older details is discarded and made anew. */
+function venueCreator() {
+    let createAnew;
+    return createOnce('/venues', async ({ id }, venue) => {
+        await http.delete(`/venues/${id}`).catch((error) => error.status === 404 || Promise.reject(error));
+        createAnew ??= venueCreator();
+        return createAnew(venue);
+    });
+}
+
 export function useCreateVenue() {
-    // One key for the whole form, so that a retry after a timeout cannot make a second venue.
-    const [idempotencyKey] = useState(newIdempotencyKey);
-    const send = (venue) => http.post('/venues', { ...venue, ...roughPosition(venue) }, { idempotencyKey });
-    return useVenueWrite(send, { quiet: true });
+    const [create] = useState(venueCreator);
+    return useVenueWrite((venue) => create({ ...venue, ...roughPosition(venue) }), { quiet: true });
 }
 
 export const useChangeVenue = (id, options) =>

@@ -1,11 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect } from 'react';
 import OwnerHome from '../components/business/OwnerHome';
-import Button from '../components/Button';
 import Chip from '../components/Chip';
 import ChipRow from '../components/ChipRow';
-import EmptyState from '../components/EmptyState';
+import DoorHome from '../components/door/DoorHome';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
 import { useSession } from '../context/SessionContext';
@@ -41,16 +39,7 @@ export default function BusinessScreen({ navigation, route }) {
                     ))}
                 </ChipRow>
             )}
-            {isOwner ? (
-                <OwnerHome key={venue.id} venueId={venue.id} />
-            ) : (
-                <EmptyState icon={ScanLine} title={venue.name} message="You are on the door here.">
-                    <Button
-                        title="Scan tickets"
-                        onPress={() => navigation.navigate('Scanner', { venueId: venue.id })}
-                    />
-                </EmptyState>
-            )}
+            {isOwner ? <OwnerHome key={venue.id} venueId={venue.id} /> : <DoorHome venue={venue} />}
         </Screen>
     );
 }

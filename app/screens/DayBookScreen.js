@@ -10,6 +10,7 @@ import IconButton from '../components/IconButton';
 import QueryState from '../components/QueryState';
 import DayList from '../components/reservations/DayList';
 import GuestSheet from '../components/reservations/GuestSheet';
+import StaleNote from '../components/reservations/StaleNote';
 import VenueBookingForm from '../components/reservations/VenueBookingForm';
 import Screen from '../components/Screen';
 import Sheet from '../components/Sheet';
@@ -54,6 +55,7 @@ export default function DayBookScreen({ navigation, route }) {
                     <IconButton icon={ChevronRight} label="Next day" onPress={() => showDay(addDays(date, 1))} />
                 </View>
             )}
+            <StaleNote query={query} />
             <QueryState query={query}>{() => <DayList book={book} onOpen={setOpenId} />}</QueryState>
             {opened && <GuestSheet reservation={opened} book={book} onClose={() => setOpenId(null)} />}
             {isAdding && book && (

@@ -22,10 +22,12 @@ const METRICS = {
 export default function MetricsScreen({ route }) {
     const [period, setPeriod] = useState(7);
     const [shown, setShown] = useState('views');
-    const query = useMetrics(route.params.postId, period);
+    // Both are loaded, so that switching is instant and never shows one period's counts under the other's name.
+    const queries = { 7: useMetrics(route.params.postId, 7), 30: useMetrics(route.params.postId, 30) };
+    const query = queries[period];
 
     return (
-        <Screen title="Metrics" subtitle={query.data?.title}>
+        <Screen title="Metrics" subtitle={queries[7].data?.title}>
             <Segments options={PERIODS} value={period} onChange={setPeriod} />
             <QueryState query={query}>
                 {({ totals, days }) => (
@@ -40,7 +42,7 @@ export default function MetricsScreen({ route }) {
                                     style={[styles.total, metric === shown && styles.chosen]}
                                 >
                                     <Text variant="label">{name}</Text>
-                                    <Text variant="display">{totals[metric]}</Text>
+                                    <Text variant="display">{totals[metric].toLocaleString('en')}</Text>
                                 </Tappable>
                             ))}
                         </View>

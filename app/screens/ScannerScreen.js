@@ -1,42 +1,35 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState } from 'react';
-import Chip from '../components/Chip';
-import ChipRow from '../components/ChipRow';
 import EventDoor from '../components/door/EventDoor';
+import EventSwitch from '../components/door/EventSwitch';
 import EmptyState from '../components/EmptyState';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import { useDoorEvents } from '../hooks/useDoor';
 import { formatDateTime } from '../utils/time';
 
-export default function ScannerScreen({ route }) {
-    const query = useDoorEvents(route.params.venueId);
-    const [chosenId, setChosenId] = useState(null);
+export default function ScannerScreen({ navigation, route }) {
+    const { venueId, postId } = route.params;
+    const query = useDoorEvents(venueId);
     const events = query.data?.items ?? [];
-    const event = events.find(({ id }) => id === chosenId) ?? events[0];
+    const event = events.find(({ id }) => id === postId) ?? events[0];
 
+    if (!event) {
+        const message = 'An event appears here as soon as it is published.';
+        return (
+            <Screen title="Scanner">
+                <QueryState query={query}>
+                    {() => <EmptyState icon={CalendarX} title="No events to scan" message={message} />}
+                </QueryState>
+            </Screen>
+        );
+    }
+
+    const change = events.length > 1 && (
+        <EventSwitch events={events} value={event.id} onChange={(id) => navigation.setParams({ postId: id })} />
+    );
     return (
-        <Screen title="Scanner" subtitle={event && `${event.title} · ${formatDateTime(event.startsLocal)}`}>
-            {events.length > 1 && (
-                <ChipRow bleed>
-                    {events.map(({ id, title }) => (
-                        <Chip key={id} title={title} selected={id === event.id} onPress={() => setChosenId(id)} />
-                    ))}
-                </ChipRow>
-            )}
-            <QueryState query={query}>
-                {() =>
-                    event ? (
-                        <EventDoor key={event.id} postId={event.id} />
-                    ) : (
-                        <EmptyState
-                            icon={CalendarX}
-                            title="No events to scan"
-                            message="Published events appear here."
-                        />
-                    )
-                }
-            </QueryState>
+        <Screen title={event.title} subtitle={formatDateTime(event.startsLocal)} right={change} scroll={false}>
+            <EventDoor key={event.id} postId={event.id} />
         </Screen>
     );
 }

@@ -3,6 +3,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import Avatar from '../components/Avatar';
+import OwnedVenue from '../components/business/OwnedVenue';
 import EmptyState from '../components/EmptyState';
 import Form from '../components/Form';
 import FormField from '../components/FormField';
@@ -11,14 +12,22 @@ import ListRow from '../components/ListRow';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import SubmitButton from '../components/SubmitButton';
+import Text from '../components/Text';
 import { useConfirm } from '../context/DialogContext';
 import { useInviteStaff, useRemoveStaff, useStaff } from '../hooks/useStaff';
 import { joinFacts } from '../utils/words';
 
 export default function StaffScreen({ route }) {
-    const { venueId } = route.params;
-    const staff = useStaff(venueId);
-    const invite = useInviteStaff(venueId);
+    return (
+        <OwnedVenue venueId={route.params.venueId} title="Door staff">
+            {(venue) => <StaffList venue={venue} />}
+        </OwnedVenue>
+    );
+}
+
+function StaffList({ venue }) {
+    const staff = useStaff(venue.id);
+    const invite = useInviteStaff(venue.id);
     const remove = useRemoveStaff();
     const confirm = useConfirm();
 
@@ -50,7 +59,8 @@ export default function StaffScreen({ route }) {
     );
 
     return (
-        <Screen title="Door staff" subtitle="They can scan tickets, and nothing else">
+        <Screen title="Door staff" subtitle={venue.name}>
+            <Text color="secondary">They can scan your tickets, and nothing else.</Text>
             <Form
                 initialValues={{ handle: '' }}
                 schema={staffInvitation}

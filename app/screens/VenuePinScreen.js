@@ -1,4 +1,3 @@
-import { findCity } from '@city-plans/rules/cities/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import ActionBar from '../components/ActionBar';
@@ -6,7 +5,6 @@ import OwnedVenue from '../components/business/OwnedVenue';
 import Button from '../components/Button';
 import PinPicker from '../components/map/PinPicker';
 import Screen from '../components/Screen';
-import Text from '../components/Text';
 import { useBanner } from '../context/BannerContext';
 import { useConfirm } from '../context/DialogContext';
 import { useConfirmPin } from '../hooks/useVenues';
@@ -58,14 +56,7 @@ function PinEditor({ venue }) {
 
     return (
         <Screen title="Place your pin" subtitle={isNew ? 'Step 2 of 2' : venue.name} footer={footer}>
-            <Text color="secondary">Directions to {venue.address ?? venue.name} will lead to this pin.</Text>
-            <PinPicker
-                city={findCity(venue.city)}
-                category={venue.category}
-                address={venue.address}
-                value={pin}
-                onChange={setPin}
-            />
+            <PinPicker venue={venue} value={pin} onChange={setPin} />
         </Screen>
     );
 }

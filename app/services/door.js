@@ -15,7 +15,7 @@ const listKey = (postId) => accountKey(`doorList.${postId}`);
 const isUnanswered = (error) => !error.status || error.status >= 500 || error.status === 429;
 const withMessage = (verdict) => ({ ...verdict, message: describeVerdict(verdict) });
 
-/** The event's list from the server, or with no answer the last one that this phone stored. */
+/** The event's list from the server, or with no answer the last one that this phone stored, marked `isStored`. */
 export async function loadDoorList(postId) {
     const askedAt = Date.now();
     try {
@@ -32,11 +32,11 @@ export async function loadDoorList(postId) {
     } catch (error) {
         const stored = isUnanswered(error) && (await readStoredDoorList(postId));
         if (!stored) throw error;
-        return stored;
+        return { ...stored, isStored: true };
     }
 }
 
-export const readStoredDoorList = (postId) => readStored(listKey(postId));
+const readStoredDoorList = (postId) => readStored(listKey(postId));
 
 async function askServer(scan) {
     const impatience = new AbortController();

@@ -8,19 +8,24 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePlace } from '../../hooks/usePlace';
 import { openScreen } from '../../services/navigation';
+import { layout } from '../../styles';
+import Button from '../Button';
 import ListRow from '../ListRow';
 import QueryState from '../QueryState';
 import ReservationInbox from '../reservations/ReservationInbox';
 import SectionHeading from '../SectionHeading';
 import VenueCard from './VenueCard';
 
+const SHORTCUTS = [
+    { screen: 'DayBook', icon: CalendarDays, title: 'Day book' },
+    { screen: 'Scanner', icon: ScanLine, title: 'Scanner' },
+];
+
 const GROUPS = {
-    'Run the day': [
-        { screen: 'DayBook', icon: CalendarDays, title: 'Day book', subtitle: 'Who is coming, and walk-ins' },
-        { screen: 'Scanner', icon: ScanLine, title: 'Scanner', subtitle: 'Check tickets at the door' },
+    'Your guests': [
         {
             screen: 'VenuePosts',
             icon: Megaphone,
@@ -48,25 +53,40 @@ const GROUPS = {
 
 export default function OwnerHome({ venueId }) {
     const query = usePlace(venueId);
+    const venue = query.data;
+    const open = (screen) => openScreen(screen, { venueId });
+
     return (
         <>
             <QueryState query={query} compact>
-                {(venue) => (
-                    <>
-                        <VenueCard venue={venue} />
-                        {venue.status !== 'pending' && <ReservationInbox venue={venue} />}
-                    </>
-                )}
+                {() => <VenueCard venue={venue} />}
             </QueryState>
-            {/* These need no reply from the server, so the scanner can be reached offline. */}
+            {/* Above the requests, however many there are, and in need of no reply, so that they work offline. */}
+            <View style={layout.wrap}>
+                {SHORTCUTS.map(({ screen, ...shortcut }) => (
+                    <Button
+                        key={screen}
+                        {...shortcut}
+                        variant="secondary"
+                        small
+                        onPress={() => open(screen)}
+                        style={styles.shortcut}
+                    />
+                ))}
+            </View>
+            {venue && venue.status !== 'pending' && <ReservationInbox venue={venue} />}
             {Object.entries(GROUPS).map(([title, rows]) => (
                 <View key={title}>
                     <SectionHeading title={title} />
                     {rows.map(({ screen, ...row }) => (
-                        <ListRow key={screen} {...row} onPress={() => openScreen(screen, { venueId })} />
+                        <ListRow key={screen} {...row} onPress={() => open(screen)} />
                     ))}
                 </View>
             ))}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    shortcut: { flexGrow: 1 },
+});

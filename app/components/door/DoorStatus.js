@@ -2,10 +2,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
+import { messageOf } from '../../services/ApiError';
 import { layout } from '../../styles';
 import { formatAgo } from '../../utils/time';
 import { countOf, joinFacts } from '../../utils/words';
 import Badge from '../Badge';
+import Note from '../Note';
 import Text from '../Text';
 
 function countInside(list, entries) {
@@ -14,27 +16,29 @@ function countInside(list, entries) {
 }
 
 /** The head count, and how far this phone can be trusted without a signal. */
-export default function DoorStatus({ list, entries }) {
+export default function DoorStatus({ query: { data: list, error }, entries }) {
     const isOnline = useOnline();
     useNow(30_000);
     const unsent = entries.filter((scan) => !scan.sentAt).length;
 
+    if (error?.status === 403) return <Note tone="error">{messageOf(error)}</Note>;
+    if (!list && error) {
+        return <Note tone="warning">This phone has no ticket list yet. Until it has, every scan needs a signal.</Note>;
+    }
     return (
         <View style={layout.between}>
             <View style={layout.fill}>
-                {list && (
-                    <Text variant="name">
-                        {countInside(list, entries)} of {list.sold} inside
-                    </Text>
-                )}
+                <Text variant="name">
+                    {list ? `${countInside(list, entries)} of ${list.sold} inside` : 'Counting…'}
+                </Text>
                 <Text variant="meta">
                     {joinFacts(
-                        list ? `List updated ${formatAgo(list.fetchedAt)}` : 'No list on this phone yet',
+                        list ? `List updated ${formatAgo(list.fetchedAt)}` : 'Fetching the ticket list',
                         unsent > 0 && `${countOf(unsent, 'scan')} to send`,
                     )}
                 </Text>
             </View>
-            {!isOnline && <Badge tone="warning" icon={WifiOff} title="Offline" />}
+            {(!isOnline || list?.isStored) && <Badge tone="warning" icon={WifiOff} title="Offline" />}
         </View>
     );
 }

@@ -4,8 +4,11 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useDebounced } from '../../hooks/useDebounced';
 import { colors, layout, radii, space } from '../../styles';
 import Text from '../Text';
+
+const BRIGHT_FOR_MS = 5000;
 
 const IDLE = { ground: 'card', ink: 'secondary', Icon: ScanLine };
 const ADMIT = { ground: 'success', ink: 'onBright', Icon: CircleCheck };
@@ -13,10 +16,16 @@ const UNSURE = { ground: 'warning', ink: 'onBright', Icon: TriangleAlert };
 const REFUSE = { ground: 'danger', ink: 'onBright', Icon: CircleX };
 const LOOKS = { valid: ADMIT, unverified: UNSURE, failed: UNSURE };
 
-/** While a code is being checked the last result is hidden, so that it is never taken for the next guest's. */
+/**
+ * A result must never be taken for the next guest's. So it is hidden while a code is being checked, and loses its
+ * colour after a few seconds, in case the next code is not read at all.
+ */
 export default function Verdict({ verdict, isChecking }) {
     const shown = isChecking ? null : verdict;
-    const { ground, ink, Icon } = shown ? (LOOKS[shown.result] ?? REFUSE) : IDLE;
+    const isPast = useDebounced(verdict, BRIGHT_FOR_MS) === shown && shown !== null;
+    const look = shown ? (LOOKS[shown.result] ?? REFUSE) : IDLE;
+    const { ground, ink } = isPast ? IDLE : look;
+
     return (
         <View role="status" aria-live="assertive">
             <Animated.View
@@ -27,11 +36,18 @@ export default function Verdict({ verdict, isChecking }) {
                 {isChecking ? (
                     <ActivityIndicator aria-hidden color={colors[ink]} />
                 ) : (
-                    <Icon size={44} color={colors[ink]} />
+                    <look.Icon size={40} color={colors[ink]} style={styles.icon} />
                 )}
-                <Text variant="display" color={ink} style={layout.shrink}>
-                    {shown?.message ?? (isChecking ? 'Checking…' : 'Ready to scan')}
-                </Text>
+                <View style={layout.shrink}>
+                    {isPast && (
+                        <Text variant="label" aria-hidden>
+                            Last scan
+                        </Text>
+                    )}
+                    <Text variant={isPast ? 'name' : 'display'} color={ink} maxFontSizeMultiplier={1.4}>
+                        {shown?.message ?? (isChecking ? 'Checking…' : 'Ready to scan')}
+                    </Text>
+                </View>
             </Animated.View>
         </View>
     );
@@ -39,12 +55,13 @@ export default function Verdict({ verdict, isChecking }) {
 
 const styles = StyleSheet.create({
     panel: {
-        minHeight: 112,
+        minHeight: 96,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: space.lg,
-        padding: space.lg,
+        gap: space.md,
+        padding: space.md,
         borderRadius: radii.card,
     },
+    icon: { flexShrink: 0 },
 });

@@ -1,11 +1,10 @@
 import { findCity } from '@city-plans/rules/cities/index.js';
 import { distanceKm } from '@city-plans/rules/geo.js';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMapView, useMarkers } from '../../hooks/useMap';
 import { findPosition } from '../../services/location';
-import { colors, layout, radii } from '../../styles';
-import FieldFrame from '../FieldFrame';
+import { colors, layout, radii, space } from '../../styles';
 import Text from '../Text';
 import AddressSearch from './AddressSearch';
 import LocationHelp from './LocationHelp';
@@ -13,7 +12,6 @@ import MapButtons from './MapButtons';
 import MapCanvas from './MapCanvas';
 import Pin, { MARKER_SIZE } from './Pin';
 
-const DISTRICT_SPAN = 0.03;
 const STREET_SPAN = 0.008;
 const LANDMARK_ROOM = 40;
 const SAME_SPOT_KM = 0.002;
@@ -21,32 +19,15 @@ const SAME_SPOT_KM = 0.002;
 const isSameSpot = (a, b) => distanceKm(a, b) < SAME_SPOT_KM;
 const round = (degrees) => Number(degrees.toFixed(6));
 
-/** Chooses a position by moving the map under a fixed pin. `city` is a city or its id; `value` is null until moved. */
-export default function PinPicker({ city: given, label, error, ...props }) {
-    const city = findCity(given?.id ?? given);
-    if (!city) return null;
-    return (
-        <FieldFrame label={label} error={error} hint="Drag the map, or tap it, until the pin is on the entrance.">
-            <CityPinPicker key={city.id} city={city} {...props} />
-        </FieldFrame>
-    );
-}
-
-function CityPinPicker({ city, value, onChange, category, address }) {
-    const isSet = value?.lat != null;
-    const { lat, lng } = isSet ? value : city;
-    const map = useMapView({ lat, lng, span: isSet ? STREET_SPAN : DISTRICT_SPAN });
+/** Chooses a venue's position by moving the map under a fixed pin. The map takes the room that the screen has. */
+export default function PinPicker({ venue: { city: cityId, category, address }, value, onChange }) {
+    const city = findCity(cityId);
+    const { lat, lng } = value;
+    const map = useMapView({ lat, lng, span: STREET_SPAN });
     const { camera, moveTo } = map;
     const [locationStatus, setLocationStatus] = useState(null);
     const landmarks = useMarkers(map, { limit: LANDMARK_ROOM }).data?.items.filter((marker) => marker.id);
-    const agreed = useRef({ lat, lng });
-
-    // The form can move the pin too, as when it is reset.
-    useEffect(() => {
-        if (isSameSpot(agreed.current, { lat, lng })) return;
-        agreed.current = { lat, lng };
-        moveTo({ lat, lng, span: STREET_SPAN });
-    }, [lat, lng, moveTo]);
+    const agreed = useRef(value);
 
     function choose(spot) {
         agreed.current = { lat: round(spot.lat), lng: round(spot.lng) };
@@ -71,7 +52,7 @@ function CityPinPicker({ city, value, onChange, category, address }) {
     }
 
     return (
-        <>
+        <View style={styles.picker}>
             <AddressSearch city={city} address={address} onPick={goTo} />
             <View onLayout={map.onLayout} style={styles.frame}>
                 {map.size && (
@@ -88,15 +69,20 @@ function CityPinPicker({ city, value, onChange, category, address }) {
                 </View>
                 <MapButtons onZoom={map.zoomBy} onLocate={handleLocate} />
             </View>
-            {isSet && <Text variant="caption" aria-live="polite">{`Pin at ${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>}
+            <Text variant="meta">
+                Drag or tap the map until the pin is on your entrance. Directions will lead there.
+            </Text>
+            <Text variant="caption" aria-live="polite">{`Pin at ${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>
             <LocationHelp status={locationStatus} />
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    picker: { flexGrow: 1, gap: space.sm },
     frame: {
-        height: 300,
+        flexGrow: 1,
+        minHeight: 180,
         overflow: 'hidden',
         borderRadius: radii.panel,
         borderWidth: 1,

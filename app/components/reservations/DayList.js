@@ -62,7 +62,7 @@ function Section({ title, aside, children }) {
 }
 
 /** A day's totals, then its reservations under their times. Those that are off come last. */
-export default function DayList({ book: { items, totals, tables }, onOpen }) {
+export default function DayList({ book: { items, totals, tables, today }, onOpen }) {
     const now = useNow(MINUTE_MS);
     if (items.length === 0) {
         const message = 'Reservations for this day will appear here. Add phone and walk-in guests below.';
@@ -73,7 +73,7 @@ export default function DayList({ book: { items, totals, tables }, onOpen }) {
     const off = items.filter((reservation) => !isActive(reservation));
     const draw = (reservation) =>
         reservation.status === 'requested' ? (
-            <RequestCard key={reservation.id} reservation={reservation} now={now} />
+            <RequestCard key={reservation.id} reservation={reservation} today={today} now={now} />
         ) : (
             <Entry
                 key={reservation.id}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useReservationAction } from '../../hooks/useReservations';
 import { layout } from '../../styles';
-import { formatDateTime } from '../../utils/time';
+import { formatDateTime, formatDay, formatTime } from '../../utils/time';
 import { countOf, joinFacts } from '../../utils/words';
 import Badge from '../Badge';
 import Button from '../Button';
@@ -12,7 +12,7 @@ import Text from '../Text';
 import GuestDetails from './GuestDetails';
 import ReasonForm from './ReasonForm';
 
-export default function RequestCard({ reservation, now }) {
+export default function RequestCard({ reservation, today, now }) {
     const { id, guest, partySize, startsLocal, table, revision, answerDueAt, changedFrom } = reservation;
     const [isDeclining, setDeclining] = useState(false);
     const accept = useReservationAction(id, 'accept', { success: `${guest.name} is confirmed` });
@@ -25,7 +25,7 @@ export default function RequestCard({ reservation, now }) {
                     <Text variant="name">{guest.name}</Text>
                     <Text color="onChip">
                         {joinFacts(
-                            formatDateTime(startsLocal),
+                            `${formatDay(startsLocal, today)}, ${formatTime(startsLocal)}`,
                             countOf(partySize, 'guest'),
                             table && `Table ${table.name}`,
                         )}

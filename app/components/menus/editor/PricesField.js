@@ -23,13 +23,13 @@ export default function PricesField({ currency }) {
                         name={`prices.${index}.price`}
                         label={isSeveral ? `Price ${index + 1}` : `Price (${currency})`}
                         inputMode="decimal"
-                        style={styles.price}
+                        style={layout.fill}
                     />
                     <FormField
                         name={`prices.${index}.label`}
                         label={isSeveral ? `Size ${index + 1}` : 'Size'}
                         placeholder={isSeveral ? 'Glass, large…' : 'Optional'}
-                        style={styles.size}
+                        style={layout.fill}
                     />
                     {isSeveral && (
                         <IconButton
@@ -58,8 +58,6 @@ export default function PricesField({ currency }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-    price: { flex: 2 },
-    size: { flex: 3 },
     remove: { marginTop: space.xxl },
     add: { alignSelf: 'flex-start', marginVertical: -space.sm },
 });
