@@ -4,9 +4,12 @@ export const isActive = ({ status }) => status === 'requested' || status === 'co
 
 export const hasStarted = ({ startsAt }, nowMs) => nowMs >= new Date(startsAt).getTime();
 
-/** A request still unanswered at its start is declined from that moment, whether or not that is stored yet. */
+/**
+ * A request still unanswered at its start is declined from that moment, whether or not that is stored yet.
+ * A change is not: the server puts the earlier booking back.
+ */
 export const asOf = (reservation, nowMs) =>
-    reservation.status === 'requested' && hasStarted(reservation, nowMs)
+    reservation.status === 'requested' && !reservation.changedFrom && hasStarted(reservation, nowMs)
         ? { ...reservation, status: 'declined', reason: NO_ANSWER }
         : reservation;
 

@@ -4,13 +4,13 @@ import { eveningOfSlot } from '@city-plans/rules/reservations/slots.js';
 import { amongIds } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
 import { cancelAs } from './answers.js';
-import { upcomingOf } from './queries.js';
+import { declineRequest } from './decline.js';
+import { lockReservation, upcomingOf } from './queries.js';
 import { selectReservations, toView } from './view.js';
 
 const MAX_LISTED = 200;
 
-async function askAbout(ctx, venue, reservations) {
-    const ids = reservations.map(({ id }) => id);
+async function askAbout(ctx, venue, ids) {
     const rows = await selectReservations(ctx)
         .where(amongIds('reservations.id', ids))
         .orderBy('reservations.startsAt')
@@ -30,8 +30,14 @@ async function askAbout(ctx, venue, reservations) {
 /** Keeps or cancels reservations as the owner chose. With no choice yet, refuses and lists them. */
 export async function settleAffected(ctx, venue, reservations, choice, reason) {
     if (reservations.length === 0 || choice === 'keep') return;
-    if (choice !== 'cancel') throw await askAbout(ctx, venue, reservations);
-    for (const reservation of reservations) await cancelAs('venue', ctx, venue, reservation, reason);
+    const ids = [...new Set(reservations.map(({ id, heldFor }) => heldFor ?? id))];
+    if (choice !== 'cancel') throw await askAbout(ctx, venue, ids);
+    for (const id of ids) {
+        const reservation = await lockReservation(ctx, id);
+        const isOnlyTheChange = reservation.changedFrom && !reservations.some(({ heldFor }) => heldFor === id);
+        if (isOnlyTheChange) await declineRequest(ctx, venue, reservation, reason);
+        else await cancelAs('venue', ctx, venue, reservation, reason);
+    }
 }
 
 function isUpsetBy(schedule, venue, booking) {

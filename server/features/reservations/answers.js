@@ -1,10 +1,11 @@
 import { hasStarted, isActive } from '@city-plans/rules/reservations/status.js';
-import { conflict, Refusal } from '../../errors.js';
+import { conflict } from '../../errors.js';
 import { announce } from './announce.js';
+import { declineRequest } from './decline.js';
+import { releaseHold } from './holds.js';
 import { withReservation } from './locks.js';
 import { updateReservation } from './queries.js';
-import { takeSlot } from './takeSlot.js';
-import { reminderTime } from './timed.js';
+import { reminderTime } from './reminderTime.js';
 import { cancelUntil } from './view.js';
 
 const STANDING = {
@@ -25,8 +26,10 @@ export function requireOpenToGuest({ now }, venue, reservation) {
     throw conflict('too_late', message, { phone: venue.phone });
 }
 
-async function record(ctx, venue, reservation, changes, event) {
-    await announce(ctx, venue, await updateReservation(ctx, reservation.id, changes), event);
+/** Each of these outcomes settles a change that was waiting. */
+async function record(ctx, venue, { id, changedFrom }, changes, event) {
+    if (changedFrom) await releaseHold(ctx, id);
+    await announce(ctx, venue, await updateReservation(ctx, id, { ...changes, changedFrom: null }), event);
 }
 
 /** A repeat finds the reservation at `status` already, and changes nothing. */
@@ -42,34 +45,13 @@ export const acceptReservation = (outerCtx, found, { revision }) =>
             throw conflict('request_changed', 'The guest has just changed this request. Check it, then accept.');
         }
         const remindAt = reminderTime(venue, reservation, ctx.now);
-        return record(ctx, venue, reservation, { status: 'confirmed', remindAt, changedFrom: null }, 'confirmed');
+        return record(ctx, venue, reservation, { status: 'confirmed', remindAt }, 'confirmed');
     });
 
-/** The slot that was confirmed before a change, if there was one and it can still be had. */
-async function formerSlot(ctx, venue, { id, userId, changedFrom }) {
-    try {
-        return changedFrom && (await takeSlot(ctx, venue, userId, changedFrom, id));
-    } catch (error) {
-        if (error instanceof Refusal) return null;
-        throw error;
-    }
-}
-
-/** Declining a change puts back the booking that the venue had confirmed. */
 export const declineReservation = (outerCtx, found, { reason }) =>
-    moveTo('declined', outerCtx, found, async (ctx, venue, reservation) => {
+    moveTo('declined', outerCtx, found, (ctx, venue, reservation) => {
         if (reservation.status !== 'requested') throw wrongStatus(reservation);
-        const former = await formerSlot(ctx, venue, reservation);
-        if (!former) return record(ctx, venue, reservation, { status: 'declined', reason }, 'declined');
-
-        const restored = await updateReservation(ctx, reservation.id, {
-            ...former,
-            status: 'confirmed',
-            remindAt: reminderTime(venue, former, ctx.now),
-            changedFrom: null,
-            revision: reservation.revision + 1,
-        });
-        return announce(ctx, venue, { ...restored, reason }, 'changeDeclined');
+        return declineRequest(ctx, venue, reservation, reason);
     });
 
 /** Cancels an active reservation, with a notice to the other party. The caller holds the venue. */

@@ -5,6 +5,9 @@ import { amongIds } from '../../db/sql.js';
 
 const LONGEST_STAY_MS = STAY_MINUTES.max * MINUTE_MS;
 
+/** A reservation's id, which its hold (see holds.js) goes by too. */
+export const bookingId = sql`coalesce(reservations.held_for, reservations.id)`;
+
 /** Requested or confirmed, leaving out a request whose start has passed unanswered. */
 export const activeAt = (now) =>
     sql`(reservations.status = 'confirmed' or (reservations.status = 'requested' and reservations.starts_at > ${now}))`;
@@ -37,6 +40,7 @@ export const insertReservation = ({ db, now }, columns) =>
 export const tablesOf = ({ db }, venueId) =>
     db.selectFrom('diningTables').selectAll().where('venueId', '=', venueId).orderBy('position').execute();
 
+/** Holds are among them. */
 export const upcomingOf = ({ db, now }, venueId) =>
     db.selectFrom('reservations').selectAll().where('venueId', '=', venueId).where(upcomingAt(now)).execute();
 
@@ -53,7 +57,7 @@ export async function loadFloors({ db, now }, venueIds, { from, to, exceptId = n
         select coalesce(json_agg(json_build_object('tableId', table_id, 'partySize', party_size,
             'start', date_part('epoch', starts_at) * 1000, 'end', date_part('epoch', ends_at) * 1000)), '[]')
         from reservations
-        where venue_id = venues.id and ${activeAt(now)} and id is distinct from ${exceptId}::uuid
+        where venue_id = venues.id and ${activeAt(now)} and ${bookingId} is distinct from ${exceptId}::uuid
             and starts_at between ${new Date(from - LONGEST_STAY_MS)} and ${new Date(to + LONGEST_STAY_MS)}
             and ends_at > ${new Date(from)})`;
     const floors = await db

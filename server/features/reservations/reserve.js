@@ -4,6 +4,7 @@ import { awardAchievements } from '../achievements/service.js';
 import { recordInteraction } from '../interactions/service.js';
 import { announce } from './announce.js';
 import { requireOpenToGuest } from './answers.js';
+import { holdBooking, releaseHold, undoChange } from './holds.js';
 import { withReservation, withVenue } from './locks.js';
 import { insertReservation, updateReservation } from './queries.js';
 import { takeSlot } from './takeSlot.js';
@@ -19,23 +20,37 @@ export const reserve = (outerCtx, user, { venueId, note, ...wanted }) =>
         return reservation;
     });
 
-/** What was last confirmed, for as long as a change to it waits for an answer. */
-function fallbackFor({ status, date, time, partySize, changedFrom }, slot) {
-    if (slot.status === 'confirmed') return null;
-    return status === 'confirmed' ? { date, time, partySize } : changedFrom;
+const MOVING_FIELDS = ['date', 'time', 'partySize'];
+
+/** What was last confirmed, which is held for as long as a change to it waits for an answer. */
+async function keepConfirmed(ctx, current, slot) {
+    if (slot.status === 'confirmed') {
+        await releaseHold(ctx, current.id);
+        return null;
+    }
+    if (current.status !== 'confirmed') return current.changedFrom;
+    const { date, time, partySize } = await holdBooking(ctx, current);
+    return { date, time, partySize };
 }
 
-/** A new time or party is booked as if afresh, in place of the old one; a refusal leaves the old one as it was. */
+/** A new time or party is booked as if afresh. Asking again for the one that is held withdraws the change. */
+async function move(ctx, venue, current, wanted) {
+    const isHeld = current.changedFrom && MOVING_FIELDS.every((field) => wanted[field] === current.changedFrom[field]);
+    if (isHeld && (await undoChange(ctx, venue, current))) return {};
+    const slot = await takeSlot(ctx, venue, current.userId, wanted, current.id);
+    return { ...slot, requestedAt: ctx.now, changedFrom: json(await keepConfirmed(ctx, current, slot)) };
+}
+
+/** A refusal leaves the reservation as it was. */
 export const changeReservation = (outerCtx, found, changes) =>
     withReservation(outerCtx, found, async (ctx, venue, current) => {
         const differs = (field) => changes[field] !== undefined && changes[field] !== current[field];
-        const moves = ['date', 'time', 'partySize'].some(differs);
+        const moves = MOVING_FIELDS.some(differs);
         requireOpenToGuest(ctx, venue, current);
         if (!moves && !differs('note')) return;
 
-        const slot = moves && (await takeSlot(ctx, venue, current.userId, { ...current, ...changes }, current.id));
         const changed = await updateReservation(ctx, current.id, {
-            ...(moves && { ...slot, requestedAt: ctx.now, changedFrom: json(fallbackFor(current, slot)) }),
+            ...(moves && (await move(ctx, venue, current, { ...current, ...changes }))),
             note: changes.note,
             revision: current.revision + 1,
         });

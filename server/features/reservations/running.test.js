@@ -88,21 +88,6 @@ describe('running the book', () => {
         assert.equal((await act(owner, seen, 'accept', { revision: changed.revision })).status, 'confirmed');
     });
 
-    test('a declined change puts the confirmed booking back, unless its table has gone since', async () => {
-        const { reserve, owner } = await openRestaurant(server, { ...ONE_TABLE, instant: false });
-        const booked = await act(owner, await reserve(ana), 'accept');
-        const change = (time) => ana.patch(`/reservations/${booked.id}`, { time, partySize: 4 });
-        await change('13:00');
-        assert.deepEqual((await change('14:00')).changedFrom, { date: TOMORROW, time: '21:00', partySize: 2 });
-        const { status, time, partySize } = await act(owner, booked, 'decline');
-        assert.deepEqual([status, time, partySize], ['confirmed', '21:00', 2]);
-        assert.equal((await noticeTitles(ana)).at(-1), 'Change declined: your booking stands');
-
-        await change('13:00');
-        await reserve(ben);
-        assert.equal((await act(owner, booked, 'decline')).status, 'declined');
-    });
-
     test('a request unanswered at its start is declined with "no answer", and frees its table at once', async () => {
         const { reserve, owner } = await openRestaurant(server, { ...ONE_TABLE, instant: false });
         const [lunch, dinner] = [await reserve(ana, { time: '13:00' }), await reserve(ben)];

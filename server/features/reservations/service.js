@@ -20,6 +20,7 @@ export async function forgetGuest(outerCtx, userId) {
         .select(['id', 'venueId'])
         .where('userId', '=', userId)
         .where('startsAt', '>', now)
+        .where('heldFor', 'is', null)
         .where(upcomingAt(now))
         .orderBy('venueId')
         .execute();

@@ -79,9 +79,10 @@ async function replaceTables(ctx, venue, listed, choice) {
         .filter(({ tableId }) => !tableId)
         .map(({ id }) => upcoming.get(id))
         .filter(({ tableId, startsAt }) => (tableId || areFirstTables) && startsAt > ctx.now);
-    await settleAffected(ctx, venue, stranded, choice, 'We no longer have a table for this booking.');
     await storeTables(ctx, venue.id, tables);
     await storeMoves(ctx, moves);
+    // Last, since a declined change goes back to the table that its hold has just moved to.
+    await settleAffected(ctx, venue, stranded, choice, 'We no longer have a table for this booking.');
 }
 
 /** Bookings already made keep their times and their length of stay. */

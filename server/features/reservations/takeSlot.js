@@ -2,12 +2,13 @@ import { MINUTE_MS } from '@city-plans/rules/constants.js';
 import { DAYS_AHEAD } from '@city-plans/rules/reservations/limits.js';
 import { eveningOfSlot } from '@city-plans/rules/reservations/slots.js';
 import { findRoom, partyProblem } from '@city-plans/rules/reservations/tables.js';
+import { sql } from 'kysely';
 import { later } from '../../clock.js';
 import { conflict } from '../../errors.js';
 import { toInstant } from '../../time/zone.js';
 import { freeSlotsOn, lastEveningAt, loadEvenings, nearestTimes, venueProblem } from './availability.js';
-import { activeAt } from './queries.js';
-import { reminderTime } from './timed.js';
+import { activeAt, bookingId } from './queries.js';
+import { reminderTime } from './reminderTime.js';
 
 const refusal = ({ code, message }, venue) => conflict(code, message, { phone: venue.phone });
 
@@ -30,14 +31,15 @@ function requireSlot({ now }, venue, wanted) {
     return { evening, startsAt };
 }
 
-async function refuseSecondOfEvening({ db, now }, venue, { userId, evening, exceptId }) {
+async function refuseSecondOfEvening({ db, now }, venue, { userId, evening, exceptId = null }) {
     const held = await db
         .selectFrom('reservations')
-        .select(['id', 'time'])
+        .select([bookingId.as('id'), 'time'])
         .where((where) => where.and({ userId, venueId: venue.id, evening }))
         .where(activeAt(now))
+        .where(sql`${bookingId} is distinct from ${exceptId}::uuid`)
         .executeTakeFirst();
-    if (!held || held.id === exceptId) return;
+    if (!held) return;
     const message = `You already have a reservation at ${venue.name} that day, at ${held.time}.`;
     throw conflict('duplicate_reservation', message, { reservationId: held.id });
 }

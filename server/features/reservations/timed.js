@@ -1,68 +1,62 @@
-import { HOUR_MS } from '@city-plans/rules/constants.js';
 import { NO_ANSWER } from '@city-plans/rules/reservations/status.js';
 import { sql } from 'kysely';
-import { later } from '../../clock.js';
 import { amongIds, inTransaction } from '../../db/sql.js';
-import { whenClockReaches } from '../../time/zone.js';
 import { announce } from './announce.js';
+import { declineRequest } from './decline.js';
 
 const BATCH = 200;
-const IS_REQUESTED = sql`status = 'requested'`;
 
-/** 10:00 on the day, or two hours before a booking that is earlier than noon or was made since. Else null. */
-export function reminderTime(venue, { evening, startsAt }, now) {
-    const latest = later(startsAt, -2 * HOUR_MS);
-    const morning = whenClockReaches(`${evening}T10:00`, venue.zone);
-    return [morning, latest].find((moment) => now < moment && moment <= latest) ?? null;
-}
-
-const selectIds = (db) => db.selectFrom('reservations').select('id');
-
-const updateAll = (db, ids, changes) =>
-    db.updateTable('reservations').set(changes).where('id', 'in', ids).returningAll().execute();
-
-async function announceAll(ctx, reservations, event) {
+async function eachWithVenue({ db }, reservations, work) {
     if (reservations.length === 0) return;
     const venueIds = reservations.map(({ venueId }) => venueId);
-    const venues = await ctx.db
+    const venues = await db
         .selectFrom('venues')
-        .select(['id', 'name', 'ownerId'])
+        .select(['id', 'name', 'ownerId', 'zone'])
         .where(amongIds('id', venueIds))
         .execute();
     const byId = new Map(venues.map((venue) => [venue.id, venue]));
-    for (const reservation of reservations) await announce(ctx, byId.get(reservation.venueId), reservation, event);
+    for (const reservation of reservations) await work(byId.get(reservation.venueId), reservation);
 }
 
 /** Runs `work` on a batch of the due rows in each transaction, until none is left. Other processes take other rows. */
-async function inBatches(ctx, due, work) {
+async function inBatches(outerCtx, due, work) {
     let count;
     do {
-        count = await inTransaction(ctx, (inner) => work(inner, due(inner).limit(BATCH).forNoKeyUpdate().skipLocked()));
+        count = await inTransaction(outerCtx, async (ctx) => {
+            const batch = await due(ctx).limit(BATCH).forNoKeyUpdate().skipLocked().execute();
+            await work(ctx, batch);
+            return batch.length;
+        });
     } while (count === BATCH);
 }
 
-const unanswered = ({ db, now }) => selectIds(db).where(IS_REQUESTED).where('startsAt', '<=', now);
+/** A request runs out at its start, and a change also at the start of the booking that is held for it. */
+const unanswered = ({ db, now }) =>
+    db
+        .selectFrom('reservations')
+        .selectAll()
+        .where(
+            sql`status = 'requested' and (starts_at <= ${now} or id = any(array(
+                select held_for from reservations where held_for is not null and starts_at <= ${now})))`,
+        );
 
-async function decline(ctx, ids) {
-    const declined = await updateAll(ctx.db, ids, { status: 'declined', reason: NO_ANSWER });
-    await announceAll(ctx, declined, 'declined');
-    return declined.length;
-}
+const decline = (ctx, requests) =>
+    eachWithVenue(ctx, requests, (venue, request) => declineRequest(ctx, venue, request, NO_ANSWER));
 
 export const declineUnanswered = (ctx) => inBatches(ctx, unanswered, decline);
 
 /** Frees one venue's tables of such requests without waiting for the timer. */
-export const declineUnansweredAt = (ctx, venue) =>
-    decline(ctx, unanswered(ctx).where('venueId', '=', venue.id).forNoKeyUpdate());
+export const declineUnansweredAt = async (ctx, venue) =>
+    decline(ctx, await unanswered(ctx).where('venueId', '=', venue.id).forNoKeyUpdate().execute());
 
 export const sendReminders = (outerCtx) =>
     inBatches(
         outerCtx,
-        ({ db, now }) => selectIds(db).where('remindAt', '<=', now),
-        async (ctx, ids) => {
-            const due = await updateAll(ctx.db, ids, { remindAt: null });
+        ({ db, now }) => db.selectFrom('reservations').selectAll().where('remindAt', '<=', now),
+        async (ctx, due) => {
+            const ids = due.map(({ id }) => id);
+            await ctx.db.updateTable('reservations').set({ remindAt: null }).where(amongIds('id', ids)).execute();
             const ahead = due.filter(({ status, startsAt }) => status === 'confirmed' && startsAt > ctx.now);
-            await announceAll(ctx, ahead, 'reminder');
-            return due.length;
+            await eachWithVenue(ctx, ahead, (venue, reservation) => announce(ctx, venue, reservation, 'reminder'));
         },
     );

@@ -50,6 +50,7 @@ export const selectReservations = ({ db }) =>
         .innerJoin('venues', 'venues.id', 'reservations.venueId')
         .leftJoin('users', 'users.id', 'reservations.userId')
         .leftJoin('diningTables', 'diningTables.id', 'reservations.tableId')
+        .where('reservations.heldFor', 'is', null)
         .selectAll('reservations')
         .select(['venues.ownerId', 'venues.zone', 'diningTables.name as tableName'])
         .select(['users.displayName', 'users.email', 'users.phone'])
