@@ -36,6 +36,8 @@ export const COLUMN_ROLE_LABELS = {
     description: 'Description',
     section: 'Section',
     price: 'Price',
+    cents: 'Price in cents',
+    whole: 'Price in whole units',
     size: 'Size',
     currency: 'Currency',
     diets: 'Diets',

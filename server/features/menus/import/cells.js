@@ -1,7 +1,10 @@
+import { tooMuch } from './refusals.js';
+
 const MOST_COLUMNS = 60;
+const MOST_FILLED_CELLS = 75_000;
 const LONGEST_CELL = 2000;
 
-export const EMPTY_CELL = { text: '' };
+const EMPTY_CELL = { text: '' };
 
 function cleanText(text) {
     const cleaned = text
@@ -20,6 +23,12 @@ function toCell(value) {
     if (typeof value === 'number') return { text: String(value), number: value };
     if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? '' };
     return { text: cleanText(String(value)) };
+}
+
+/** Counted before any cell is read, which is the slow part. */
+export function requireFewEnoughCells(values) {
+    const filled = (row) => row.slice(0, MOST_COLUMNS).filter((value) => value != null && value !== '').length;
+    if (values.reduce((sum, row) => sum + filled(row), 0) > MOST_FILLED_CELLS) throw tooMuch();
 }
 
 /** Raw values to `[{number, cells: [{text, number?}]}]`. Rows with no words go; the rest keep a spreadsheet's row numbers. */

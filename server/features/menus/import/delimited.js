@@ -1,7 +1,7 @@
 import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import Papa from 'papaparse';
 import { decodeText } from '../../../files/decodeText.js';
-import { filledCells, toRows } from './cells.js';
+import { filledCells, requireFewEnoughCells, toRows } from './cells.js';
 import { findHeader } from './header.js';
 import { looksLikePrice } from './prices.js';
 import { tooManyRows, unreadable } from './refusals.js';
@@ -67,6 +67,7 @@ export function readDelimited(bytes) {
 
     const { data, errors } = parse(text, separator, MOST_LINES + 1);
     if (data.length > MOST_LINES) throw tooManyRows();
+    requireFewEnoughCells(data);
     const broken = errors.find(
         ({ type, row }) => type === 'Quotes' && data[row]?.some((value) => value.includes('\n')),
     );

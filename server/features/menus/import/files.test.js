@@ -144,3 +144,9 @@ test('a file that is no menu is refused with the cause', async () => {
     ];
     for (const [file, message] of cases) await assert.rejects(read(file), { code: 'unreadable_file', message });
 });
+
+test('a file with far more cells or prices than a menu has is refused by their count', async () => {
+    const wide = (header, rows) => `Name${`;${header}`.repeat(59)}${`\nSoup${';4.50'.repeat(59)}`.repeat(rows)}`;
+    await assert.rejects(read(wide('Allergens', 4000)), /too much to read/);
+    await assert.rejects(read(wide('Price', 1000)), /too much to read/);
+});

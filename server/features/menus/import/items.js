@@ -3,6 +3,7 @@ import { cellAt } from './cells.js';
 import { takeCurrencyMarks } from './currencies.js';
 import { countsMinorUnits, priceLabelOf } from './header.js';
 import { readAllergens, readDiets, readSoldOut } from './labels.js';
+import { isBareWholeNumber } from './minorUnits.js';
 import { endsInPrice } from './outline.js';
 import { scanPrice, settlePrice } from './prices.js';
 
@@ -19,15 +20,18 @@ const textWithRole = (row, table, role) =>
 
 /** The row's price cells, scanned. A currency in the header, or in a column of its own, marks them too. */
 export function scanEntry({ row, priceColumns }, table) {
+    const currency = textWithRole(row, table, 'currency');
     return priceColumns.map(({ index, header }) => {
         const cell = cellAt(row, index);
         const scan = scanPrice(cell);
-        const inMinorUnits = /^\d{1,10}$/.test(cell.text) && countsMinorUnits(header);
-        const stated = takeCurrencyMarks(`${header} ${textWithRole(row, table, 'currency')}`).marks;
-        const marks = scan.marks.length === 0 && scan.amounts?.length > 0 ? stated : scan.marks;
+        const chosenUnit = table.columns.find((column) => column.index === index)?.unit;
+        const unit = chosenUnit ?? (countsMinorUnits(header) ? 'cents' : null);
+        const isUnmarked = scan.marks.length === 0 && scan.amounts?.length > 0;
+        const marks = isUnmarked ? takeCurrencyMarks(`${header} ${currency}`).marks : scan.marks;
         return {
             ...scan,
-            inMinorUnits,
+            unit,
+            inMinorUnits: unit === 'cents' && isBareWholeNumber(cell.text),
             marks,
             index,
             text: cell.text,

@@ -1,4 +1,4 @@
-import { currencyDecimals, decimalMarkOf, readAmount } from '@city-plans/rules/money.js';
+import { currencyDecimals, decimalMarkOf, moneyToText, readAmount } from '@city-plans/rules/money.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { takeCurrencyMarks } from './currencies.js';
 import { FREE, MARKET_PRICE, PER, PRICE_QUALIFIERS } from './words/cells.js';
@@ -109,10 +109,15 @@ function explain(fault, text, number, currency) {
 }
 
 /** A scanned cell as `{prices: [{label, priceMinor}]}`, or `{problem}`. */
-export function settlePrice({ amounts, marks, text, inMinorUnits }, { currency, decimalMark }) {
+export function settlePrice({ amounts, marks, text, unit, inMinorUnits }, { currency, decimalMark, unitInDoubt }) {
     if (!amounts) return { problem: explain('unreadable', text) };
     if (marks.some((mark) => !mark.includes(currency))) {
         return { problem: `The price "${text}" is not in ${currency}, the currency of this menu.` };
+    }
+    if (unitInDoubt && !unit && Number(text) > 0) {
+        return {
+            problem: `The price "${text}" could be ${moneyToText(Number(text), currency)} or ${text} ${currency}.`,
+        };
     }
     const prices = [];
     for (const { number, label } of amounts) {

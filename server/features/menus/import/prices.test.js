@@ -101,3 +101,35 @@ test('a file priced in another currency keeps it, and says so', async () => {
     }
     assert.equal((await read('Name,Price\nTaco,$25', { currency: 'MXN' })).currency, 'MXN');
 });
+
+test('whole numbers that may be cents are a question, which the choice of column answers', async () => {
+    const file = 'name,price\nSoup,950\nWater,0\nHake,1200\nSteak,1450';
+    const asked = await read(file);
+    assert.deepEqual(summaryOf(asked), ['null: Soup -, Water 0, Hake -, Steak -']);
+    assert.deepEqual(asked.problems[0], {
+        row: 2,
+        sheet: undefined,
+        message: 'The price "950" could be 9.50 or 950 EUR.',
+    });
+    assert.match(asked.notes[0], /in cents\?/);
+
+    const answered = async (role) => summaryOf(await read(file, { roles: { 0.1: role } }));
+    assert.deepEqual(await answered('cents'), ['null: Soup 950, Water 0, Hake 1200, Steak 1450']);
+    assert.deepEqual(await answered('whole'), ['null: Soup 95000, Water 0, Hake 120000, Steak 145000']);
+});
+
+test('high prices are no question where the currency or the file settles them', async () => {
+    for (const [currency, header, prices, first] of [
+        ['JPY', 'price', '950 1200 1450', 950],
+        ['HUF', 'price', '950 1200 1450', 95000],
+        ['INR', 'price', '950 1200 1450', 95000],
+        ['EUR', 'price', '950 1200 38', 95000],
+        ['EUR', 'price', '950 1200.00 1450', 95000],
+        ['EUR', 'price', '€950 €1200 €1450', 95000],
+        ['EUR', 'price_cents', '950 1200 1450', 950],
+    ]) {
+        const rows = prices.split(' ').map((price, index) => `Bottle ${'ABC'[index]},${price}`);
+        const menu = await read([`name,${header}`, ...rows].join('\n'), { currency });
+        assert.deepEqual([itemsOf(menu)[0].priceMinor, menu.problems], [first, []], `${currency} ${prices}`);
+    }
+});

@@ -1,14 +1,11 @@
 import { inWorker } from '../../../files/inWorker.js';
 import { readMenuFile } from './readMenuFile.js';
-import { unreadable } from './refusals.js';
+import { tooMuch } from './refusals.js';
 import { isZipped } from './sheets.js';
 
 // Text up to this size reads in less time than a thread takes to start.
 const SMALL_BYTES = 16 * 1024;
-const LIMITS = {
-    deadlineMs: 12_000,
-    giveUp: () => unreadable('This file holds too much to read. Remove the rows and columns that are not the menu.'),
-};
+const LIMITS = { deadlineMs: 12_000, giveUp: tooMuch };
 
 /** `readMenuFile` for a server: a large file takes seconds, which must not hold up other people's requests. */
 export function readMenuAside(bytes, options) {

@@ -1,15 +1,20 @@
-import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
-import { filledCells } from './cells.js';
+import { COLUMN_ROLE_LABELS, MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
+import { cellAt, filledCells } from './cells.js';
 import { layOut } from './columns.js';
 import { prevailingCurrency } from './currencies.js';
 import { clip, readEntry, scanEntry } from './items.js';
+import { mayBeMinorUnits } from './minorUnits.js';
 import { endsInPrice, outline } from './outline.js';
 import { agreedDecimalMark } from './prices.js';
-import { tooManyRows, unreadable } from './refusals.js';
+import { tooManyRows, tooMuch, unreadable } from './refusals.js';
 import { gatherSections } from './sections.js';
 import { readSheets } from './sheets.js';
 
 const MOST_NOTES = 10;
+// Prices are the slowest cells to read. This allows every row all its prices, of five characters each.
+const MOST_PRICE_CHARACTERS = MENU_LIMITS.items * MENU_LIMITS.prices * 5;
+const UNITS = ['cents', 'whole'];
+const WHICH_UNIT = `Are these prices in cents? Set their column to "${COLUMN_ROLE_LABELS.cents}" or "${COLUMN_ROLE_LABELS.whole}".`;
 
 const has = ({ columns }, role) => columns.some((column) => column.role === role);
 
@@ -22,7 +27,8 @@ function layOutSheets(sheets, roles) {
         if (!shapes.includes(shape)) shapes.push(shape);
         const columns = table.columns.map((column) => {
             const key = `${shapes.indexOf(shape)}.${column.index}`;
-            return { ...column, key, role: roles[key] ?? column.role };
+            const role = roles[key] ?? column.role;
+            return UNITS.includes(role) ? { ...column, key, role: 'price', unit: role } : { ...column, key, role };
         });
         return { ...table, columns, isMenu: table.body.length > 0 && (table.header !== null || has(table, 'price')) };
     });
@@ -43,14 +49,25 @@ function chooseTables(tables) {
     return priced.length > 0 ? priced : menus;
 }
 
+function requireReadableSize(tables) {
+    const total = (count) => tables.reduce((sum, table) => sum + count(table), 0);
+    if (total(({ body }) => body.length) > MENU_LIMITS.items) throw tooManyRows();
+    const priceText = ({ body, columns }) =>
+        columns
+            .filter(({ role }) => role === 'price')
+            .flatMap(({ index }) => body.map((row) => cellAt(row, index).text))
+            .join('');
+    if (total((table) => priceText(table).length) > MOST_PRICE_CHARACTERS) throw tooMuch();
+}
+
 function listColumns(tables) {
     const columns = tables.toReversed().flatMap((table) =>
-        table.columns.map(({ key, header, role, examples }) => [
+        table.columns.map(({ key, header, role, unit, examples }) => [
             key,
             {
                 key,
                 header: clip(header, 60),
-                role,
+                role: unit ?? role,
                 examples: examples.map((text) => clip(text, 60)),
                 sheet: table.label,
             },
@@ -59,12 +76,13 @@ function listColumns(tables) {
     return [...new Map(columns).values()].sort((a, b) => a.key.localeCompare(b.key, 'en', { numeric: true }));
 }
 
-function writeNotes({ tables, skipped, readings, currency, venueCurrency }) {
+function writeNotes({ tables, skipped, readings, currency, venueCurrency, inDoubt }) {
     const unclear = readings.filter(({ unclearAllergens }) => unclearAllergens);
     const asides = tables.flatMap((table) => table.asides);
     return [
         !tables.some((table) => has(table, 'name')) && 'Choose the column that holds the names.',
         !tables.some((table) => has(table, 'price')) && 'No column of prices was found.',
+        inDoubt.length > 0 && WHICH_UNIT,
         currency !== venueCurrency && `The prices are in ${currency}, not in your city's ${venueCurrency}.`,
         unclear.length > 0 &&
             `The allergens of ${unclear.length} of the items are incomplete or in code ("${clip(unclear[0].unclearAllergens, 30)}"). They show as not known until you set them.`,
@@ -85,7 +103,7 @@ export async function readMenuFile(bytes, { currency: venueCurrency, roles = {} 
     const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
     const laidOut = layOutSheets(sheets, roles);
     const chosen = chooseTables(laidOut);
-    if (chosen.reduce((sum, { body }) => sum + body.length, 0) > MENU_LIMITS.items) throw tooManyRows();
+    requireReadableSize(chosen);
 
     const tables = chosen.map((table) => ({
         ...table,
@@ -102,8 +120,10 @@ export async function readMenuFile(bytes, { currency: venueCurrency, roles = {} 
         venueCurrency,
     );
     const money = { currency, decimalMark: agreedDecimalMark(scans) };
+    const scansOf = (table) => entries.filter((entry) => entry.table === table).flatMap((entry) => entry.scans);
+    const inDoubt = tables.filter((table) => mayBeMinorUnits(scansOf(table), currency));
     const readings = entries.map(({ table, ...entry }) => ({
-        ...readEntry(entry, table, money),
+        ...readEntry(entry, table, { ...money, unitInDoubt: inDoubt.includes(table) }),
         row: entry.row,
         sheet: table.label,
         section: entry.section || table.label || '',
@@ -114,6 +134,6 @@ export async function readMenuFile(bytes, { currency: venueCurrency, roles = {} 
         currency,
         columns: listColumns(tables),
         ...gatherSections(readings),
-        notes: writeNotes({ tables, skipped, readings, currency, venueCurrency }),
+        notes: writeNotes({ tables, skipped, readings, currency, venueCurrency, inDoubt }),
     };
 }

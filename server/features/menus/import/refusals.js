@@ -11,3 +11,6 @@ export const tooManyRows = () =>
     new Refusal(413, 'too_many_rows', `A menu file can have at most ${rows} rows. Split it into several menus.`);
 
 export const unreadable = (message) => new Refusal(400, 'unreadable_file', message);
+
+export const tooMuch = () =>
+    unreadable('This file holds too much to read. Remove the rows and columns that are not the menu.');

@@ -2,7 +2,7 @@ import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import { strFromU8, strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../../../errors.js';
-import { toRows } from './cells.js';
+import { requireFewEnoughCells, toRows } from './cells.js';
 import { tooLarge, tooManyRows, unreadable } from './refusals.js';
 
 const MOST_PARTS = 1000;
@@ -71,6 +71,7 @@ export async function readWorkbook(bytes) {
     try {
         const sheets = await readExcelFile(checkedCopy(bytes));
         if (sheets.length > MOST_SHEETS) throw unreadable(`A workbook can have at most ${MOST_SHEETS} sheets.`);
+        requireFewEnoughCells(sheets.flatMap(({ data }) => data));
         return sheets.map(({ sheet, data }) => ({ name: toRows([[sheet]])[0]?.cells[0].text, rows: toRows(data) }));
     } catch (error) {
         if (error instanceof Refusal) throw error;
