@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { broadcast, json } from '../db/sql.js';
+import { broadcast, inTransaction, json } from '../db/sql.js';
 
 /**
  * Records work to do once the current transaction commits: `tasks[kind](ctx, payload)` from a feature's jobs.js.
@@ -16,6 +16,13 @@ export async function enqueueAll({ db, now }, kind, payloads, runAt = now) {
         )
         select ${broadcast('outbox', kind)}`.execute(db);
 }
+
+/** Makes a task that only writes to the database run once: its row goes in the same transaction as its work. */
+export const exactlyOnce = (task) => (outerCtx, payload, id) =>
+    inTransaction(outerCtx, async (ctx) => {
+        const row = await ctx.db.deleteFrom('outbox').where('id', '=', id).returning('id').executeTakeFirst();
+        if (row) await task(ctx, payload);
+    });
 
 /** Takes due rows for one worker until `leaseEnd`. If it dies, they fall due again then. */
 export async function claimDue({ db, now }, kind, limit, leaseEnd) {

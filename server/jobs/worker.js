@@ -39,7 +39,7 @@ export function createWorker(services, { tasks, timers }) {
 
     async function attempt(kind, { id, payload, attempts }) {
         try {
-            await withDeadline(tasks[kind](beginOperation(services), payload), TASK_DEADLINE_MS);
+            await withDeadline(tasks[kind](beginOperation(services), payload, id), TASK_DEADLINE_MS);
             return [id];
         } catch (error) {
             services.log.warn({ err: error, kind, attempts }, 'A task failed and will be tried again');
