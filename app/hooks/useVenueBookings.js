@@ -1,6 +1,7 @@
 import { http } from '../services/http';
 import { useAffectedBookings } from './useAffectedBookings';
 import { useApiQuery, usePagedQuery, useWrite } from './useApi';
+import { useOnline } from './useOnline';
 
 // A failed refresh is tried again by itself: nobody on the floor has a hand free to pull down.
 const RETRY_MS = 10_000;
@@ -18,6 +19,12 @@ export const useDayBook = (venueId, date) =>
         query: { date },
         refetchInterval,
     });
+
+/** Whether the bookings that `query` has loaded are no longer being kept up to date. */
+export function useIsOutOfDate({ data, isError }) {
+    const isOnline = useOnline();
+    return Boolean(data) && (isError || !isOnline);
+}
 
 export const useBookingSettings = (venueId) =>
     useApiQuery(['bookingSettings', venueId], `/venues/${venueId}/booking`, { gcTime: 0 });

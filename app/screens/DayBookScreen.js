@@ -10,11 +10,11 @@ import IconButton from '../components/IconButton';
 import QueryState from '../components/QueryState';
 import DayList from '../components/reservations/DayList';
 import GuestSheet from '../components/reservations/GuestSheet';
-import StaleNote from '../components/reservations/StaleNote';
+import OutOfDateNote from '../components/reservations/OutOfDateNote';
 import VenueBookingForm from '../components/reservations/VenueBookingForm';
 import Screen from '../components/Screen';
 import Sheet from '../components/Sheet';
-import { useDayBook } from '../hooks/useVenueBookings';
+import { useDayBook, useIsOutOfDate } from '../hooks/useVenueBookings';
 import { layout } from '../styles';
 import { addDays, formatDay } from '../utils/time';
 import { joinFacts } from '../utils/words';
@@ -22,6 +22,7 @@ import { joinFacts } from '../utils/words';
 export default function DayBookScreen({ navigation, route }) {
     const { venueId } = route.params;
     const query = useDayBook(venueId, route.params.date);
+    const isOutOfDate = useIsOutOfDate(query);
     const [openId, setOpenId] = useState(null);
     const [isAdding, setAdding] = useState(false);
     const book = query.data;
@@ -55,7 +56,7 @@ export default function DayBookScreen({ navigation, route }) {
                     <IconButton icon={ChevronRight} label="Next day" onPress={() => showDay(addDays(date, 1))} />
                 </View>
             )}
-            <StaleNote query={query} />
+            {isOutOfDate && <OutOfDateNote />}
             <QueryState query={query}>{() => <DayList book={book} onOpen={setOpenId} />}</QueryState>
             {opened && <GuestSheet reservation={opened} book={book} onClose={() => setOpenId(null)} />}
             {isAdding && book && (

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { payFor } from '../server/testing/events.js';
+import { button, fill, press, see, shown } from './support/actions.js';
+import { useWorld } from './support/world.js';
+
+const world = useWorld();
+
+async function openAsOwner(pathOf, details) {
+    const owner = await world.server.signUp('Olga');
+    const venue = await world.server.openVenue(owner, details);
+    return { owner, venue, page: await world.open({ as: owner, path: pathOf(venue.id) }) };
+}
+
+/** Presses a form's button while its request to `path` is lost: on the way there, or on the way back if it `arrives`. */
+async function submitInVain(page, name, path, { arrives }) {
+    const lose = async (route) => {
+        if (arrives) await route.fetch();
+        await route.abort();
+    };
+    await page.route((url) => url.pathname === path, lose, { times: 1 });
+    await Promise.all([page.waitForEvent('requestfailed', (sent) => sent.method() === 'POST'), press(page, name)]);
+    await see(page, /the server can't be reached/);
+}
+
+test('a new event that is edited after its answer was lost is made once, and keeps who has bought', async () => {
+    const { owner, venue, page } = await openAsOwner((id) => `/app/venue/${id}/posts/new/event`);
+    const listPosts = async () => (await owner.get(`/venues/${venue.id}/posts`)).items;
+    await press(page, 'Add a ticket type');
+    await fill(page, { Title: 'Jaz', 'Price (EUR)': '10', Capacity: '30' });
+    await submitInVain(page, 'Publish', '/posts', { arrives: false });
+    await fill(page, { Title: 'Jazz' });
+    await submitInVain(page, 'Publish', '/posts', { arrives: true });
+
+    const ana = await world.server.signUp('Ana');
+    const [type] = (await ana.get(`/posts/${(await listPosts())[0].id}`)).ticketTypes;
+    await payFor(ana, await ana.post('/tickets/checkout', { ticketTypeId: type.id, qty: 2 }));
+
+    await fill(page, { Title: 'Jazz Jam', Capacity: '50' });
+    await press(page, 'Publish');
+    await see(page, '2 of 50');
+    assert.deepEqual(
+        (await listPosts()).map(({ title }) => title),
+        ['Jazz Jam'],
+    );
+});
+
+test('a new venue that is edited after its answer was lost is made once', async () => {
+    const owner = await world.server.signUp('Olga');
+    const page = await world.open({ as: owner, path: '/app/new-venue' });
+    await fill(page, { 'Venue name': 'Bar Uno', Address: 'Calle Mayor 1' });
+    await press(page, 'Bar');
+    await submitInVain(page, 'Continue to the map', '/venues', { arrives: true });
+    await fill(page, { 'Venue name': 'Bar Dos' });
+    await press(page, 'Continue to the map', 'Confirm pin and go live', 'Yes, go live');
+    await see(page, 'Bar Dos is live');
+    assert.deepEqual(
+        (await owner.get('/me')).venues.map(({ name }) => name),
+        ['Bar Dos'],
+    );
+});
+
+test('the inbox says why no request can come: no hours, or no signal', async () => {
+    const { page } = await openAsOwner(() => '/app/business', { hours: null });
+    await press(page, /^Guests can't reserve yet/, /^Monday/, 'Done', 'Save hours');
+    await see(page, 'Hours saved');
+    await press(page, 'Back');
+    await see(page, 'No requests waiting');
+
+    await page.context().setOffline(true);
+    await see(page, /^You're offline, so new bookings/);
+    assert.equal(await shown(page, 'No requests waiting').count(), 0);
+    await page.context().setOffline(false);
+    await see(page, 'No requests waiting');
+});
+
+test('an owner of two venues runs each, and the tab stays at the one chosen', async () => {
+    const { owner, page } = await openAsOwner(() => '/app/business', { name: 'Bar Uno' });
+    const second = await world.server.openVenue(owner, { name: 'Sala Dos' });
+    await page.reload();
+    await press(page, 'Sala Dos');
+    await button(page, /^Sala Dos Live/).waitFor();
+    await page.reload();
+    await press(page, 'Day book');
+    await see(page, /^Sala Dos · /);
+    assert.ok(page.url().includes(second.id));
+});
