@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { payFor } from '../server/testing/events.js';
-import { button, fill, press, see, shown } from './support/actions.js';
+import { HOUR_MS } from '@city-plans/rules/constants.js';
+import { plainPhoto } from '../server/features/media/testing/files.js';
+import { payFor, publishEvent } from '../server/testing/events.js';
+import { hireDoorStaff } from '../server/testing/staff.js';
+import { button, fill, openTab, press, see, shown } from './support/actions.js';
+import { checkCode } from './support/scanner.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -84,4 +88,62 @@ test('an owner of two venues runs each, and the tab stays at the one chosen', as
     await press(page, 'Day book');
     await see(page, /^Sala Dos · /);
     assert.ok(page.url().includes(second.id));
+});
+
+test('a venue left at the map stays unlisted, and its owner can go on from the Business tab', async () => {
+    const owner = await world.server.signUp('Olga');
+    const page = await world.open({ as: owner, path: '/app/new-venue' });
+    const search = async () => (await world.server.guest.get('/venues', { city: 'madrid', q: 'Taberna' })).items;
+    await fill(page, { 'Venue name': 'Taberna Tres', Address: 'Calle Mayor 3' });
+    await press(page, 'Bar', 'Continue to the map');
+    await see(page, 'Step 2 of 2');
+    await press(page, 'Back');
+    await openTab(page, 'Business');
+    await see(page, 'Taberna Tres is not listed yet');
+    assert.deepEqual(await search(), []);
+
+    await press(page, 'Place the pin', 'Confirm pin and go live', 'Yes, go live');
+    await button(page, /^Taberna Tres Live/).waitFor();
+    assert.equal((await search()).length, 1);
+});
+
+test('a photo that could not be deleted offline is still shown', async () => {
+    const { owner, venue, page } = await openAsOwner(() => '/app/business');
+    await owner.upload('/media', await plainPhoto('red'), 'red.jpg', { venueId: venue.id });
+    await press(page, /^Photos and videos/);
+    await see(page, '1 of 30');
+    await page.context().setOffline(true);
+    await press(page, 'Delete photo 1', 'Delete');
+    await see(page, /^You're offline\. Connect/);
+    await see(page, '1 of 30');
+});
+
+test('a scanner that was opened in the afternoon still opens with no signal at night', async () => {
+    const { owner, venue, page } = await openAsOwner(() => 'about:blank');
+    const ticket = await (await publishEvent(world.server, owner, venue)).buy(await world.server.signUp(), 2);
+    await page.clock.install();
+    await page.goto('/app/business');
+    await press(page, 'Scanner');
+    await see(page, '0 of 2 inside');
+    await press(page, 'Back');
+    await page.context().setOffline(true);
+    await page.clock.fastForward(5 * HOUR_MS);
+    await press(page, 'Scanner');
+    await checkCode(page, ticket.qrToken, 'Valid · admit 2');
+});
+
+test("a door refuses another venue's ticket, and stops once its owner removes the person", async () => {
+    const { server } = world;
+    const { owner, venue, page: office } = await openAsOwner((id) => `/app/venue/${id}/staff`);
+    const ticketAt = async (place) => (await publishEvent(server, owner, place)).buy(await server.signUp());
+    const [ours, theirs] = [await ticketAt(venue), await ticketAt(await server.openVenue(owner))];
+    const door = await world.open({
+        as: await hireDoorStaff(server, owner, venue),
+        path: `/app/venue/${venue.id}/scanner`,
+    });
+    await checkCode(door, theirs.qrToken, 'Wrong venue');
+
+    await press(office, 'Remove Door Person', 'Remove');
+    await see(office, 'No door staff yet');
+    await checkCode(door, ours.qrToken, /^Only /);
 });

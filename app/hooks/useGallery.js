@@ -10,13 +10,22 @@ export function useGallery(venueId) {
     const query = useApiQuery(key, path);
     const showsCover = [['place', venueId], ['feed'], ['venues']];
 
+    /** Gives the items as they were. */
     function show(change) {
+        const before = queryClient.getQueryData(key)?.items ?? [];
         queryClient.cancelQueries({ queryKey: key });
-        queryClient.setQueryData(key, (page) => ({ ...page, items: change(page?.items ?? []) }));
+        queryClient.setQueryData(key, (page) => ({ ...page, items: change(before) }));
+        return before;
+    }
+
+    // With no signal the refetch waits, and a photo must not look deleted meanwhile.
+    function undo(_error, _input, before) {
+        show(() => before);
+        query.refetch();
     }
 
     // Writes share a scope so that quick taps reach the server in order.
-    const writing = { scope: { id: path }, invalidates: showsCover, onError: () => query.refetch() };
+    const writing = { scope: { id: path }, invalidates: showsCover, onError: undo };
     const reorder = useWrite((items) => http.put(path, { ids: items.map((item) => item.id) }), {
         ...writing,
         onMutate: (items) => show(() => items),

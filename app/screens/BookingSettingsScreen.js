@@ -37,7 +37,7 @@ export default function BookingSettingsScreen({ route }) {
     }
 
     const { venue, hasHours, ...settings } = query.data;
-    const footer = (
+    const saveBar = (
         <ActionBar>
             <SubmitButton title="Save" />
         </ActionBar>
@@ -50,8 +50,8 @@ export default function BookingSettingsScreen({ route }) {
 
     return (
         <Form initialValues={settings} schema={bookingSettings} onSubmit={handleSubmit}>
-            {({ values, setFieldValue }) => (
-                <Screen title={TITLE} subtitle={venue.name} footer={footer}>
+            {({ values, dirty, setFieldValue }) => (
+                <Screen title={TITLE} subtitle={venue.name} footer={dirty && saveBar}>
                     {!hasHours && (
                         <Note tone="warning">Add your opening hours first: times to book come from them.</Note>
                     )}

@@ -1,13 +1,13 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import ActionBar from '../components/ActionBar';
+import OwnedVenue from '../components/business/OwnedVenue';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import PagedList from '../components/PagedList';
 import PostRow from '../components/posts/PostRow';
 import Screen from '../components/Screen';
 import Segments from '../components/Segments';
-import { usePlace } from '../hooks/usePlace';
 import { useVenuePosts } from '../hooks/usePosts';
 import { layout, space } from '../styles';
 
@@ -24,11 +24,17 @@ const EMPTY = {
 };
 
 export default function VenuePostsScreen({ route, navigation }) {
-    const { venueId } = route.params;
+    return (
+        <OwnedVenue venueId={route.params.venueId} title="Offers and events">
+            {(venue) => <PostList navigation={navigation} venue={venue} />}
+        </OwnedVenue>
+    );
+}
+
+function PostList({ navigation, venue }) {
     const [state, setState] = useState('live');
-    const posts = useVenuePosts(venueId, state);
-    const place = usePlace(venueId).data;
-    const create = (kind) => navigation.navigate('NewPost', { venueId, kind });
+    const posts = useVenuePosts(venue.id, state);
+    const create = (kind) => navigation.navigate('NewPost', { venueId: venue.id, kind });
 
     const footer = (
         <ActionBar row>
@@ -37,7 +43,7 @@ export default function VenuePostsScreen({ route, navigation }) {
         </ActionBar>
     );
     return (
-        <Screen title="Offers and events" subtitle={place?.name} scroll={false} footer={footer}>
+        <Screen title="Offers and events" subtitle={venue.name} scroll={false} footer={footer}>
             <Segments options={STATES} value={state} onChange={setState} />
             <PagedList
                 key={state}

@@ -5,29 +5,31 @@ import { publishEvent } from '../../server/testing/events.js';
 import { button, cutOffServer, fill, openTab, press, see } from '../support/actions.js';
 import { checkCode } from '../support/scanner.js';
 
+let nights = 0;
+
 /** Tonight's event with three orders, at a place of the city. Each run has its own, under its own title. */
 async function setScene({ server, places }) {
     const venue = places.find(({ category }) => category === 'nightlife');
-    const [ana, diego] = [await server.signUp('Ana Ruiz'), await server.signUp('Diego Soler')];
+    const [ana, nuria] = [await server.signUp('Ana Ruiz'), await server.signUp('Nuria Vega')];
     const startsAt = later(server.clock.now(), HOUR_MS).toISOString();
-    const event = await publishEvent(server, venue.owner, venue, { title: `Night of ${ana.handle}`, startsAt });
+    const event = await publishEvent(server, venue.owner, venue, { title: `Disco Vol. ${++nights}`, startsAt });
     const tickets = [await event.buy(ana, 3), await event.buy(ana, 2), await event.buy(ana, 1)];
-    return { venue, ana, diego, event, tickets };
+    return { venue, ana, nuria, event, tickets };
 }
 
-async function acceptInvitation({ open, snap }, { venue, diego }) {
-    const door = await open({ as: diego });
+async function acceptInvitation({ open, snap }, { venue, nuria }) {
+    const door = await open({ as: nuria });
     const office = await open({ as: venue.owner, path: `/app/business?venueId=${venue.id}` });
     await press(office, /^Door staff Invite/);
-    await fill(office, { Handle: `@${diego.handle}` });
+    await fill(office, { Handle: `@${nuria.handle}` });
     await press(office, 'Invite');
-    await see(office, `@${diego.handle} · Invited`);
+    await see(office, `@${nuria.handle} · Invited`);
 
     await openTab(door, 'Profile');
     await see(door, `Work the door at ${venue.name}?`);
     await snap(door, 'invitation');
     await press(door, 'Accept');
-    await see(office, `@${diego.handle} · Can scan`);
+    await see(office, `@${nuria.handle} · Can scan`);
     await snap(office, 'staff');
     await office.close();
 

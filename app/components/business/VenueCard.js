@@ -26,7 +26,7 @@ export default function VenueCard({ venue }) {
             />
             <View style={[layout.fill, layout.tight]}>
                 <View style={layout.between}>
-                    <Text variant="name" style={layout.shrink}>
+                    <Text variant="name" numberOfLines={2} style={layout.shrink}>
                         {venue.name}
                     </Text>
                     <Badge title={isLive ? 'Live' : 'Hidden'} tone={isLive ? 'success' : 'warning'} />

@@ -12,6 +12,9 @@ import Text from '../Text';
 import GuestDetails from './GuestDetails';
 import ReasonForm from './ReasonForm';
 
+const describeChange = ({ date, time, partySize }) =>
+    `A change. If you decline, they keep ${formatDateTime(`${date}T${time}`)} for ${partySize}.`;
+
 export default function RequestCard({ reservation, today, now }) {
     const { id, guest, partySize, startsLocal, table, revision, answerDueAt, changedFrom } = reservation;
     const [isDeclining, setDeclining] = useState(false);
@@ -32,7 +35,7 @@ export default function RequestCard({ reservation, today, now }) {
                     </Text>
                     {changedFrom && (
                         <Text variant="meta" color="warning">
-                            {`A change from ${formatDateTime(`${changedFrom.date}T${changedFrom.time}`)}, ${countOf(changedFrom.partySize, 'guest')}`}
+                            {describeChange(changedFrom)}
                         </Text>
                     )}
                 </View>

@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, MAX_SEATS, USUAL_PARTY } from '@city-plans/rules/reservations/limits.js';
 import { venueBooking } from '@city-plans/rules/reservations/schemas.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNewReservation } from '../../hooks/useReservations';
 import { layout } from '../../styles';
 import { wallClock } from '../../utils/time';
@@ -39,9 +39,9 @@ export default function VenueBookingForm({ book, loadedAt, onAdded }) {
         <Form initialValues={initialValues} schema={venueBooking} onSubmit={handleSubmit}>
             <FormField name="name" label="Name" autoCapitalize="words" />
             <FormField name="partySize" as={Stepper} label="Party" max={MAX_SEATS} />
-            <View style={[layout.row, ALIGN_TOPS]}>
-                <FormField name="date" as={DateField} label="Date" style={layout.fill} />
-                <FormField name="time" as={TimeField} label="Time" style={layout.fill} />
+            <View style={[layout.wrap, styles.when]}>
+                <FormField name="date" as={DateField} label="Date" style={styles.date} />
+                <FormField name="time" as={TimeField} label="Time" style={styles.time} />
             </View>
             <FormField name="phone" label="Phone (optional)" inputMode="tel" />
             <FormField name="note" label="Note (optional)" maxLength={MAX_NOTE_LENGTH} last />
@@ -58,4 +58,8 @@ export default function VenueBookingForm({ book, loadedAt, onAdded }) {
     );
 }
 
-const ALIGN_TOPS = { alignItems: 'flex-start' };
+const styles = StyleSheet.create({
+    when: { alignItems: 'flex-start' },
+    date: { flexGrow: 1, flexBasis: 148 },
+    time: { flexGrow: 1, flexBasis: 128 },
+});
