@@ -1,8 +1,9 @@
 import { SetupError } from '../errors.js';
 import { makeOperator } from '../features/accounts/service.js';
-import { withDatabase } from './withDatabase.js';
+import { requireExistingData, withDatabase } from './withDatabase.js';
 
 export default async function addOperator(email) {
+    requireExistingData();
     const found = await withDatabase((ctx) => makeOperator(ctx, email.trim().toLowerCase()));
     // Naming an address ahead of its account would hand the role to whoever signed up with it first.
     if (!found)

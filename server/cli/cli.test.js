@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
+import { inspectData } from '../testing/contents.js';
 import { throwawayData } from '../testing/dataFolders.js';
 import { runCli, startServerProcess } from '../testing/serverProcess.js';
 
@@ -30,6 +31,23 @@ test('a bad setting gets one clear line', async () => {
     await assertOneLine(['serve'], { PORT: 'eighty' }, /PORT must be a whole number/);
     await assertOneLine(['serve'], { DATABASE_URL: 'mysql://x' }, /DATABASE_URL must start with postgres/);
     await assertOneLine(['serve'], { ADAPTERS: 'missing.js' }, /ADAPTERS can't be loaded/);
+});
+
+test('a .env file is read whole, however an editor saved it', async () => {
+    const text = '\ufeffLOG_LEVEL=info\r\n  \r\nTRUST_PROXY=maybe\r\n';
+    for (const encoding of ['utf8', 'utf16le']) {
+        fs.writeFileSync(path.join(data.env.DATA_DIR, '.env'), text, encoding);
+        await assertOneLine(['serve'], {}, /TRUST_PROXY must be one of/);
+    }
+});
+
+test('a data folder that is in use, or holds no data, gets one clear line', async () => {
+    const locked = await throwawayData({ embedded: true });
+    const env = { ...locked.env, DATABASE_URL: '' };
+    await inspectData(env, () => assertOneLine(['serve'], env, /is in use by another city-plans process/));
+    const elsewhere = { ...env, DATA_DIR: path.join(env.DATA_DIR, 'database') };
+    await assertOneLine(['add-operator', 'ana@example.com'], elsewhere, /holds no data/);
+    await locked.discard();
 });
 
 test('the demo stays on loopback, keeps its data across a restart, and will not share it with serve', async () => {

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { program } from 'commander';
 import { SetupError } from '../errors.js';
 import { version } from '../version.js';
+import { loadEnvFile } from './loadEnvFile.js';
 
 const SETTINGS_HELP = `
 Settings, from the environment or a .env file:
@@ -59,7 +60,7 @@ program
     .action(run('./restore.js'));
 
 try {
-    if (fs.existsSync('.env')) process.loadEnvFile();
+    if (fs.existsSync('.env')) loadEnvFile('.env');
     await program.parseAsync();
 } catch (error) {
     console.error(error instanceof SetupError ? `city-plans: ${error.message}` : error);
