@@ -20,7 +20,7 @@ const importDirections = [
     ...forbid('./app/context', ['./app/screens', './app/components']),
     ...forbid('./app/screens', ['./app/services/http.js']),
     ...layers('./server/features/*/routes.js', './server/features/*/service.js', './server/features/*/queries.js'),
-    ...forbid('./server/features', ['./server/cli', './server/demo', './server/testing']),
+    ...forbid('./server/features', ['./server/cli', './server/testing']),
     ...forbid(['./server/db', './server/adapters', './server/jobs'], ['./server/features', './server/http']),
 ];
 

@@ -15,7 +15,8 @@ export function postgresPrograms() {
         fs.existsSync(path.join(folder, 'pg_ctl')),
     );
     if (!found) throw new Error('PostgreSQL is not installed: pg_ctl is not on PATH.');
-    return found;
+    // On PATH it may be a lone link, with the other programs beside its target.
+    return path.dirname(fs.realpathSync(path.join(found, 'pg_ctl')));
 }
 
 export async function freePort() {
