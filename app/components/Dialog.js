@@ -1,20 +1,27 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentDialog } from '../context/DialogContext';
+import { hideKeyboard } from '../services/keyboard';
 import { colors, space } from '../styles';
 import Button from './Button';
 import Card from './Card';
+import Overlay from './Overlay';
 import Text from './Text';
 
 /** Draws the question that `useConfirm` asked. A null `cancelLabel` leaves one button. */
 export default function Dialog() {
     const dialog = useCurrentDialog();
+    const { top, bottom } = useSafeAreaInsets();
     if (!dialog) return null;
     const { title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', destructive, answer } = dialog;
     const { choices = [{ label: confirmLabel, value: true, variant: destructive ? 'danger' : 'primary' }] } = dialog;
 
     return (
-        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-            <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <Overlay label={title} onClose={() => answer(false)} onShow={hideKeyboard}>
+            <ScrollView
+                style={styles.scrim}
+                contentContainerStyle={[styles.centre, { paddingVertical: Math.max(top, bottom) + space.xxl }]}
+            >
                 <Card style={styles.card}>
                     <Text variant="heading" role="heading" aria-level={2}>
                         {title}
@@ -26,12 +33,12 @@ export default function Dialog() {
                     {cancelLabel && <Button title={cancelLabel} variant="secondary" onPress={() => answer(false)} />}
                 </Card>
             </ScrollView>
-        </Modal>
+        </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
     scrim: { backgroundColor: colors.scrim },
-    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xxl },
     card: { width: '100%', maxWidth: 360, padding: space.xl },
 });

@@ -4,9 +4,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOnline } from '../hooks/useOnline';
-import { colors, glows, layout, space } from '../styles';
+import { colors, layout, space } from '../styles';
 import Button from './Button';
-import IconButton from './IconButton';
 import Note from './Note';
 import QueryState from './QueryState';
 import Spinner from './Spinner';
@@ -18,7 +17,7 @@ const HAS_REFRESH_BUTTON = Platform.OS === 'web';
 export default function PagedList({ query, items = query.items, header, empty, padded = true, gap = 0, ...props }) {
     const [isRefreshing, setRefreshing] = useState(false);
     const isOnline = useOnline();
-    const canRefresh = isOnline && items.length > 0;
+    const offersRefresh = HAS_REFRESH_BUTTON && isOnline && items.length > 0;
 
     function handleRefresh() {
         if (!isOnline) return;
@@ -39,7 +38,9 @@ export default function PagedList({ query, items = query.items, header, empty, p
                 ItemSeparatorComponent={SEPARATORS[gap]}
                 ListHeaderComponent={header}
                 ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
-                ListFooterComponent={<Footer query={query} />}
+                ListFooterComponent={
+                    <Footer query={query} isRefreshing={isRefreshing} onRefresh={offersRefresh && handleRefresh} />
+                }
                 onEndReached={handleEndReached}
                 onEndReachedThreshold={1}
                 refreshControl={
@@ -52,16 +53,6 @@ export default function PagedList({ query, items = query.items, header, empty, p
                 contentContainerStyle={padded ? styles.padded : undefined}
                 {...props}
             />
-            {HAS_REFRESH_BUTTON && canRefresh && (
-                <IconButton
-                    icon={RefreshCw}
-                    label="Refresh"
-                    variant="overlay"
-                    disabled={isRefreshing}
-                    onPress={handleRefresh}
-                    style={styles.refresh}
-                />
-            )}
         </View>
     );
 }
@@ -75,12 +66,15 @@ function StaleNote({ isOnline, hasFailed }) {
     );
 }
 
-function Footer({ query }) {
+function Footer({ query, isRefreshing, onRefresh }) {
     return (
         <View style={styles.footer}>
             {query.isFetchingNextPage && <Spinner inline />}
             {query.isFetchNextPageError && !query.isFetchingNextPage && (
                 <Button variant="link" title="Couldn't load more. Try again" onPress={query.fetchNextPage} />
+            )}
+            {onRefresh && !query.hasNextPage && (
+                <Button variant="link" icon={RefreshCw} title="Refresh" busy={isRefreshing} onPress={onRefresh} />
             )}
         </View>
     );
@@ -93,5 +87,4 @@ const styles = StyleSheet.create({
     padded: { paddingHorizontal: space.lg, paddingTop: space.lg },
     stale: { borderRadius: 0, paddingVertical: space.sm, paddingHorizontal: space.lg },
     footer: { minHeight: 68, justifyContent: 'center' },
-    refresh: { position: 'absolute', right: space.md, bottom: space.md, boxShadow: glows.floating },
 });

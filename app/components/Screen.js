@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { colors, layout, space } from '../styles';
 import Header from './Header';
 
@@ -13,15 +14,19 @@ export default function Screen({ title, subtitle, right, footer, scroll = true, 
     const isTab = useContext(BottomTabBarHeightContext) !== undefined;
     const { bottom } = useSafeAreaInsets();
     const clearance = { paddingBottom: isTab || footer ? 0 : bottom };
+    // The keyboard covers the home bar, so the room kept for that may go beneath it.
+    const spare = isTab ? 0 : Math.max(0, bottom - space.md);
+    const fieldInView = useFieldInView(props.ref);
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-spare} style={styles.screen}>
             {title !== undefined && <Header title={title} subtitle={subtitle} right={right} isTab={isTab} />}
             <View style={[layout.fill, clearance]}>
                 {scroll ? (
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.content, padded && styles.padded]}
+                        {...fieldInView}
                         {...props}
                     >
                         {children}

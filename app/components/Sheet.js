@@ -1,14 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirm } from '../context/DialogContext';
 import { SheetContext } from '../context/SheetContext';
 import { DISCARD_QUESTION } from '../hooks/useDiscardGuard';
+import { useModalFocus } from '../hooks/useModalFocus';
+import { useSystemBack } from '../hooks/useSystemBack';
+import { hideKeyboard } from '../services/keyboard';
 import { colors, layout, motion, radii, space } from '../styles';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -20,7 +23,17 @@ const SLIDE = { duration: motion.detailMs };
  * Its children are drawn elsewhere in the tree, so keep a form and its typed state inside them.
  */
 export default function Sheet({ visible = true, ...props }) {
-    if (!visible) return null;
+    return visible ? <PortalledSheet {...props} /> : null;
+}
+
+function PortalledSheet(props) {
+    const { key } = useRoute();
+    // The tabs share one layer for sheets, and a banner or a link can change the tab beneath it.
+    const isOnOtherTab = useNavigationState(({ type, routes, index }) => type === 'tab' && routes[index].key !== key);
+    // A sheet rises above the keyboard of its own fields only. These are drawn, and can take focus, after this.
+    useEffect(hideKeyboard, []);
+
+    if (isOnOtherTab) return null;
     return (
         <Portal>
             <OpenSheet {...props} />
@@ -32,29 +45,32 @@ function OpenSheet({ title, onClose, tall = false, children }) {
     const { top, bottom } = useSafeAreaInsets();
     const confirm = useConfirm();
     const [isUnsaved, setUnsaved] = useState(false);
-    const context = useMemo(() => ({ setUnsaved }), []);
+    const [footer, setFooter] = useState(null);
+    const [footerHeight, setFooterHeight] = useState(0);
+    const context = useMemo(() => ({ setUnsaved, setFooter }), []);
     const index = useSharedValue(-1);
     const fade = useAnimatedStyle(() => ({ opacity: interpolate(index.value, [-1, 0], [0, 1]) }));
 
-    const handleDismiss = useCallback(async () => {
+    async function handleDismiss() {
         if (isUnsaved && !(await confirm(DISCARD_QUESTION))) return;
-        Keyboard.dismiss();
+        hideKeyboard();
         onClose();
-    }, [isUnsaved, confirm, onClose]);
+    }
 
-    useFocusEffect(
-        useCallback(() => {
-            if (Platform.OS !== 'android') return undefined;
-            const back = BackHandler.addEventListener('hardwareBackPress', () => {
-                handleDismiss();
-                return true;
-            });
-            return () => back.remove();
-        }, [handleDismiss]),
-    );
+    const frame = useRef(null);
+    const isFocused = useIsFocused();
+    useSystemBack(isFocused, handleDismiss);
+    useModalFocus(frame, isFocused, handleDismiss);
 
     return (
-        <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <View
+            ref={frame}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={handleDismiss}
+            style={StyleSheet.absoluteFill}
+        >
             <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
                 <Pressable accessible={false} tabIndex={-1} onPress={handleDismiss} style={layout.fill} />
             </Animated.View>
@@ -76,7 +92,7 @@ function OpenSheet({ title, onClose, tall = false, children }) {
                 handleComponent={Handle}
             >
                 <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                    <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
+                    <View style={[styles.content, { paddingBottom: (footer ? footerHeight : bottom) + space.lg }]}>
                         <View style={layout.between}>
                             <Text variant="heading" role="heading" aria-level={2} style={layout.fill}>
                                 {title}
@@ -86,6 +102,15 @@ function OpenSheet({ title, onClose, tall = false, children }) {
                         <SheetContext value={context}>{children}</SheetContext>
                     </View>
                 </BottomSheetScrollView>
+                {footer && (
+                    // The sheet takes its height from what scrolls, so the footer lies over room kept for it there.
+                    <View
+                        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                        style={[styles.footer, { marginTop: -footerHeight, paddingBottom: Math.max(bottom, space.md) }]}
+                    >
+                        {footer}
+                    </View>
+                )}
             </BottomSheet>
         </View>
     );
@@ -115,6 +140,14 @@ const styles = StyleSheet.create({
         marginBottom: space.xs,
         borderRadius: radii.pill,
         backgroundColor: colors.handle,
+    },
+    footer: {
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingTop: space.md,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.ground,
     },
     content: { gap: space.md, paddingHorizontal: space.lg },
 });

@@ -1,20 +1,22 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, textVariants } from '../styles';
+import { atReadersSize, colors, MAX_TEXT_SCALE, textVariants } from '../styles';
 
 /** `variant` is a key of `textVariants`, and `color` a key of `colors`. */
 export default function Text({ variant = 'body', color, bold = false, center = false, style, ...props }) {
+    const { allowFontScaling = true, maxFontSizeMultiplier = MAX_TEXT_SCALE } = props;
+    const look = [
+        styles.text,
+        textVariants[variant],
+        color && { color: colors[color] },
+        bold && styles.bold,
+        center && styles.center,
+        style,
+    ];
     return (
         <NativeText
-            maxFontSizeMultiplier={2}
-            style={[
-                styles.text,
-                textVariants[variant],
-                color && { color: colors[color] },
-                bold && styles.bold,
-                center && styles.center,
-                style,
-            ]}
             {...props}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={allowFontScaling ? atReadersSize(look, maxFontSizeMultiplier) : look}
         />
     );
 }

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SheetContext } from '../context/SheetContext';
-import { colors, layout, sizes, space, textVariants } from '../styles';
+import { atReadersSize, colors, layout, MAX_TEXT_SCALE, sizes, space, textVariants } from '../styles';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 import SheetInput from './SheetInput';
@@ -36,12 +36,12 @@ export default function TextField({ label, hideLabel, error, hint, icon: Icon, r
                     placeholderTextColor={colors.secondary}
                     selectionColor={colors.link}
                     keyboardAppearance="dark"
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
                     {...(secret && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
                     {...props}
                     onFocus={trackFocus(true, props.onFocus)}
                     onBlur={trackFocus(false, props.onBlur)}
-                    style={[styles.input, props.multiline && styles.multiline]}
+                    style={atReadersSize([styles.input, props.multiline && styles.multiline])}
                 />
                 {secret ? (
                     <IconButton

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useConfirm } from '../context/DialogContext';
 import { SheetContext } from '../context/SheetContext';
+import { useUnloadGuard } from './useUnloadGuard';
 
 export const DISCARD_QUESTION = {
     title: 'Discard your changes?',
@@ -17,6 +18,7 @@ export function useDiscardGuard(isUnsaved) {
     const confirm = useConfirm();
     const sheet = useContext(SheetContext);
 
+    useUnloadGuard(isUnsaved);
     usePreventRemove(isUnsaved && !sheet, async ({ data }) => {
         if (await confirm(DISCARD_QUESTION)) navigation.dispatch(data.action);
     });

@@ -4,8 +4,9 @@ import { useDoorSync } from '../hooks/useDoorSync';
 import { useNoticeBanners } from '../hooks/useNotices';
 import { useRealtime } from '../hooks/useRealtime';
 import { navigationRef } from '../services/navigation';
-import { colors, motion } from '../styles';
+import { colors } from '../styles';
 import { linking } from './linking';
+import { SCREEN_OPTIONS } from './options';
 import { ROUTES } from './routes';
 import ScreenLayers from './ScreenLayers';
 import Tabs from './Tabs';
@@ -13,7 +14,6 @@ import Tabs from './Tabs';
 const Stack = createNativeStackNavigator();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground, primary: colors.link } };
-const OPTIONS = { headerShown: false, animation: 'slide_from_right', animationDuration: motion.detailMs };
 const DOCUMENT_TITLE = { formatter: () => 'City Plans' };
 
 const withLayers = ({ route, children }) => <ScreenLayers canGoBack={route.name !== 'Tabs'}>{children}</ScreenLayers>;
@@ -35,7 +35,7 @@ export default function RootNavigator({ initialState }) {
             initialState={initialState}
             documentTitle={DOCUMENT_TITLE}
         >
-            <Stack.Navigator screenOptions={OPTIONS} screenLayout={withLayers}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withLayers}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 {ROUTES.map(({ name, component, options }) => (
                     <Stack.Screen key={name} name={name} component={component} options={options} />

@@ -18,9 +18,10 @@
             #root {
                 display: flex;
             }
-            /* A field shows its focus with its own border. */
+            /* A field shows its focus with its own border, and a sheet needs none. */
             input:not([type='checkbox']),
-            textarea {
+            textarea,
+            [aria-modal] {
                 outline: none;
             }
             /* A sheet waits below its frame. Focusing a field while it rises would scroll a frame that only hid it. */

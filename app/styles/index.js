@@ -1,3 +1,3 @@
 export { colors, glows, gradients } from './colors';
 export { layout, motion, radii, sizes, space } from './layout';
-export { fonts, textVariants } from './typography';
+export { atReadersSize, fonts, MAX_TEXT_SCALE, textVariants } from './typography';

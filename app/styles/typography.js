@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { colors } from './colors';
 
 export const fonts = {
@@ -27,3 +28,13 @@ export const textVariants = {
     meta: { fontSize: 13, lineHeight: 18, color: colors.secondary },
     caption: { fontSize: 12, lineHeight: 16, color: colors.secondary },
 };
+
+export const MAX_TEXT_SCALE = 2;
+
+/** Does for a browser what a phone does by itself: a text `style` at the reader's size, up to `most` times. */
+export function atReadersSize(style, most = MAX_TEXT_SCALE) {
+    const scale = Math.min(BROWSER_TEXT_SCALE, most);
+    if (scale === 1) return style;
+    const { fontSize, lineHeight, ...rest } = StyleSheet.flatten(style);
+    return { ...rest, fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+}

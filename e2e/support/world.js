@@ -3,6 +3,7 @@ import { after, afterEach, before } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { startTestServer } from '../../server/testing/testServer.js';
 import { launchChromium, openPhonePage } from './browser.js';
+import { countCalls } from './rest.js';
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
 
@@ -30,6 +31,7 @@ export function useWorld({ chromiumArgs, ...serverOptions } = {}) {
                 ...(city && { city: JSON.stringify({ cityId: city }) }),
                 ...(as && { sessionToken: as.token }),
             });
+            await page.addInitScript(countCalls);
             await page.goto(path);
             return page;
         },

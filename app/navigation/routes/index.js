@@ -1,5 +1,5 @@
+import NotFoundScreen from '../../screens/NotFoundScreen';
 import accounts from './accounts';
-import discovery from './discovery';
 import door from './door';
 import media from './media';
 import menus from './menus';
@@ -14,7 +14,6 @@ import tickets from './tickets';
 /** Every stack screen, as `{name, component, path, options}`. */
 export const ROUTES = [
     accounts,
-    discovery,
     door,
     media,
     menus,
@@ -25,4 +24,5 @@ export const ROUTES = [
     reviews,
     social,
     tickets,
+    { name: 'NotFound', component: NotFoundScreen, path: 'app/*' },
 ].flat();

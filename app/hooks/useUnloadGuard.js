@@ -1,0 +1,2 @@
+/** Only a browser can be reloaded, or left for another site. */
+export function useUnloadGuard() {}
