@@ -145,5 +145,5 @@ test("a door refuses another venue's ticket, and stops once its owner removes th
 
     await press(office, 'Remove Door Person', 'Remove');
     await see(office, 'No door staff yet');
-    await checkCode(door, ours.qrToken, /^Only /);
+    await checkCode(door, ours.qrToken, 'You are not on this door');
 });

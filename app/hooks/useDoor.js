@@ -10,7 +10,11 @@ const REFRESH_MS = 30_000;
 const OUT_OF_SIGHT_MS = 3000;
 
 export const useDoorEvents = (venueId) =>
-    useApiQuery(['door', 'events', venueId], `/venues/${venueId}/door-events`, { meta: { persist: true } });
+    useApiQuery(['door', 'events', venueId], `/venues/${venueId}/door-events`, {
+        // Hours may pass between opening the scanner with a signal and needing it without one.
+        gcTime: Infinity,
+        meta: { persist: true },
+    });
 
 // These read what the phone has stored, so they run with no signal too.
 const LOCAL = { networkMode: 'always', staleTime: 0 };
@@ -23,6 +27,9 @@ export const useDoorList = (postId, options) =>
         ...LOCAL,
         ...options,
     });
+
+const whyUnchecked = (error) =>
+    error.status === 403 ? 'You are not on this door' : (messageOf(error) ?? 'Sign in to scan');
 
 /** One event's door: its list, this phone's entries that the list does not show yet, and the latest verdict. */
 export function useDoor(postId) {
@@ -47,7 +54,7 @@ export function useDoor(postId) {
         scope: { id: 'door' },
         mutationFn: (code) => checkTicket(postId, code.trim()),
         onSuccess: show,
-        onError: (error) => show({ result: 'failed', message: messageOf(error) ?? 'Sign in to scan.' }),
+        onError: (error) => show({ result: 'failed', message: whyUnchecked(error) }),
     });
 
     /** The camera reports a code many times a second. It counts again only once it has been out of sight. */

@@ -2,7 +2,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
-import { messageOf } from '../../services/ApiError';
 import { layout } from '../../styles';
 import { formatAgo } from '../../utils/time';
 import { countOf, joinFacts } from '../../utils/words';
@@ -21,7 +20,7 @@ export default function DoorStatus({ query: { data: list, error }, entries }) {
     useNow(30_000);
     const unsent = entries.filter((scan) => !scan.sentAt).length;
 
-    if (error?.status === 403) return <Note tone="error">{messageOf(error)}</Note>;
+    if (error?.status === 403) return <Note tone="error">Ask the owner to invite you again.</Note>;
     if (!list && error) {
         return <Note tone="warning">This phone has no ticket list yet. Until it has, every scan needs a signal.</Note>;
     }
