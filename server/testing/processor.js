@@ -45,7 +45,7 @@ export function steeredProcessor() {
     return processor;
 }
 
-export class Crash extends Error {}
+class Crash extends Error {}
 
 /** A context in which the process dies just before its statement number `statements + 1`. */
 export function dyingAfter(ctx, statements) {

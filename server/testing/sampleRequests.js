@@ -1,5 +1,5 @@
 import { DAY_MS } from '@city-plans/rules/constants.js';
-import { toLocal } from '../time/zone.js';
+import { toLocalDate } from '../time/zone.js';
 import { everyDay } from './fixtures.js';
 
 const VENUE_TABLES = [
@@ -43,7 +43,7 @@ export async function sampleRows({ db }, owner) {
 }
 
 function knownValues(now) {
-    const day = (days) => toLocal(now.getTime() + days * DAY_MS, 'Europe/Madrid').slice(0, 10);
+    const day = (days) => toLocalDate(now.getTime() + days * DAY_MS, 'Europe/Madrid');
     return {
         ...{ date: day(3), from: day(3), to: day(4), time: '21:00', days: 7 },
         ...{ startsAt: `${day(3)}T19:00:00Z`, endsAt: `${day(3)}T23:00:00Z`, scannedAt: `${day(0)}T00:00:00Z` },

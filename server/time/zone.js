@@ -47,3 +47,6 @@ export function whenClockReaches(local, zone, notBefore = -Infinity) {
     while (toLocal(jump, zone) < local) jump += QUARTER_MS;
     return new Date(jump);
 }
+
+/** The date on a zone's calendar at an instant, 'YYYY-MM-DD'. */
+export const toLocalDate = (instant, zone) => toLocal(instant, zone).slice(0, 10);

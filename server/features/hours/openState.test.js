@@ -6,7 +6,7 @@ import { isOpenAt, possibleWeekMinutes, scheduleFromHours } from '@city-plans/ru
 import { addDays, DAY_MINUTES, mergeRanges, minuteOf, weekdayOf, WEEKDAYS } from '@city-plans/rules/hours/wallClock.js';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
-import { toInstant, toLocal } from '../../time/zone.js';
+import { toInstant, toLocal, toLocalDate } from '../../time/zone.js';
 import { openStateOf } from './openState.js';
 
 const MADRID = 'Europe/Madrid';
@@ -78,7 +78,7 @@ test('zones agree with luxon, and a wall clock leads back to itself', () => {
 test('the label, the filter and its prefilter agree at every moment', () => {
     const check = (parts, zone, now) => {
         const local = toLocal(now, zone);
-        const schedule = withExceptions(parts, toLocal(now - DAY_MS, zone).slice(0, 10));
+        const schedule = withExceptions(parts, toLocalDate(now - DAY_MS, zone));
         const isOpen = isOpenAt(schedule, local);
         const minute = weekdayOf(local.slice(0, 10)) * DAY_MINUTES + minuteOf(local.slice(11));
         assert.equal(openStateOf(schedule, zone, now).status === 'open', isOpen);
@@ -89,7 +89,7 @@ test('the label, the filter and its prefilter agree at every moment', () => {
 
 test('for a day after it was cached, a label reads as a fresh one would', () => {
     const check = (parts, zone, then, minutesLater) => {
-        const schedule = withExceptions(parts, toLocal(then, zone).slice(0, 10));
+        const schedule = withExceptions(parts, toLocalDate(then, zone));
         const now = then + minutesLater * MINUTE_MS;
         assert.equal(openLabelAt(openStateOf(schedule, zone, then), now).text, labelAt(schedule, now, zone));
     };

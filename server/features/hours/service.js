@@ -11,18 +11,16 @@ import { dayPlanOn, intervalsFrom, isKnownFrom, openingsFromPairs } from '@city-
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { exceptionsFrom } from '@city-plans/rules/hours/weekView.js';
 import { conflict } from '../../errors.js';
-import { toLocal } from '../../time/zone.js';
+import { toLocalDate } from '../../time/zone.js';
 import { settleScheduleChange } from '../reservations/service.js';
 import { editVenue, requireVenue } from '../venues/service.js';
 
 const MAX_EXCEPTIONS = 100;
 const PAST_DAYS_KEPT = 60;
 
-const todayAt = (ctx, venue) => toLocal(ctx.now, venue.zone).slice(0, 10);
-
 export async function readHours(ctx, id, viewer, query) {
     const venue = await requireVenue(ctx, id, viewer);
-    const { from = todayAt(ctx, venue), days } = query;
+    const { from = toLocalDate(ctx.now, venue.zone), days } = query;
     return {
         zone: venue.zone,
         known: isKnownFrom(venue.schedule, from, days),
@@ -34,7 +32,7 @@ export async function readHours(ctx, id, viewer, query) {
 /** Every change of hours goes through here, so that none strands a booking unasked. */
 const changeSchedule = (outerCtx, venueId, decision, edit) =>
     editVenue(outerCtx, venueId, async (ctx, venue) => {
-        const oldestKept = addDays(todayAt(ctx, venue), -PAST_DAYS_KEPT);
+        const oldestKept = addDays(toLocalDate(ctx.now, venue.zone), -PAST_DAYS_KEPT);
         const schedule = edit(withoutPast(venue.schedule, oldestKept));
         if (exceptionsFrom(schedule, oldestKept).length > MAX_EXCEPTIONS) {
             throw conflict(

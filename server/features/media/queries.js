@@ -8,9 +8,6 @@ export const insertMedia = (db, row) => db.insertInto('media').values(row).retur
 export const selectGallery = (db, venueId) =>
     db.selectFrom('media').select(SHOWN).where('venueId', '=', venueId).orderBy('position').execute();
 
-export const lockVenue = (db, id) =>
-    db.selectFrom('venues').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-
 export async function saveGallery(db, venueId, items) {
     const ids = items.map((item) => item.id);
     const position = sql`array_position(${ids}::uuid[], id)`;

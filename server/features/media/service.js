@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@city-plans/rules/constants.js';
 import { VENUE_MAX_MEDIA } from '@city-plans/rules/media/limits.js';
 import { later } from '../../clock.js';
+import { lockRow } from '../../db/lockRow.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, invalid } from '../../errors.js';
 import { enqueueAll } from '../../jobs/outbox.js';
@@ -36,7 +37,7 @@ export const galleryOf = ({ db }, venueId) => queries.selectGallery(db, venueId)
 /** Saves the list that `change` makes of the gallery. Its first photo is the venue's cover. */
 const changeGallery = (outer, venueId, change) =>
     inTransaction(outer, async (ctx) => {
-        await queries.lockVenue(ctx.db, venueId);
+        await lockRow(ctx, 'venues', venueId);
         const items = await change(await galleryOf(ctx, venueId), ctx);
         await queries.saveGallery(ctx.db, venueId, items);
         return items;

@@ -1,5 +1,6 @@
 import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import { dietsSuited } from '@city-plans/rules/menus/filter.js';
+import { lockRow } from '../../db/lockRow.js';
 import { inTransaction, json, onViolation } from '../../db/sql.js';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { attachUploads } from '../media/service.js';
@@ -14,7 +15,7 @@ const nameTaken = onViolation('menus_one_per_name', () => invalid('name', 'You a
 const changeMenus = (outer, venueId, work) =>
     inTransaction(outer, async (ctx) => {
         const { db } = ctx;
-        await db.selectFrom('venues').select('id').where('id', '=', venueId).forNoKeyUpdate().execute();
+        await lockRow(ctx, 'venues', venueId);
         await work(ctx).catch(nameTaken);
 
         const totals = await queries.selectTotals(db, venueId);

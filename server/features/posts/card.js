@@ -1,7 +1,7 @@
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { sql } from 'kysely';
 import { boolean, extend, instant, integer, media, number, object, string } from '../../http/shapes.js';
-import { toLocal } from '../../time/zone.js';
+import { toLocal, toLocalDate } from '../../time/zone.js';
 import { seatsLeft } from '../tickets/stock.js';
 
 /** The condition on `posts` for "published and not ended". Whether the venue is live is the caller's to add. */
@@ -72,7 +72,7 @@ export function toPostSummary(row, now) {
 /** A post as lists show it. Price and `remaining` are null when it has no tickets. `origin` is where the viewer is. */
 export const toPostCard = (row, now, origin) => ({
     ...toPostSummary(row, now),
-    venueToday: toLocal(now, row.zone).slice(0, 10),
+    venueToday: toLocalDate(now, row.zone),
     priceFromMinor: row.ticketOffer?.priceMinor ?? null,
     currency: row.ticketOffer?.currency ?? null,
     remaining: row.ticketOffer?.remaining ?? null,

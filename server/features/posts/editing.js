@@ -2,6 +2,7 @@ import { HOUR_MS } from '@city-plans/rules/constants.js';
 import { ASSUMED_EVENT_HOURS, timesProblem } from '@city-plans/rules/posts/schemas.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { later } from '../../clock.js';
+import { lockRow } from '../../db/lockRow.js';
 import { inTransaction, json } from '../../db/sql.js';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { toInstant, toLocal } from '../../time/zone.js';
@@ -54,8 +55,8 @@ async function saveParts(ctx, owner, venue, id, { coverId, ticketTypes }) {
     return readPost(ctx, id, owner);
 }
 
-async function lockPost({ db }, id) {
-    const post = await db.selectFrom('posts').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+async function lockPost(ctx, id) {
+    const post = await lockRow(ctx, 'posts', id);
     if (!post) throw notFound('post');
     return post;
 }

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isOpenAt, openingsOn } from '@city-plans/rules/hours/schedule.js';
 import { eveningOfSlot } from '@city-plans/rules/reservations/slots.js';
+import { lockRow } from '../../db/lockRow.js';
 import { amongIds } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
 import { cancelAs } from './answers.js';
 import { declineRequest } from './decline.js';
-import { lockReservation, upcomingOf } from './queries.js';
+import { upcomingOf } from './queries.js';
 import { selectReservations, toView } from './view.js';
 
 const MAX_LISTED = 200;
@@ -33,7 +34,7 @@ export async function settleAffected(ctx, venue, reservations, choice, reason) {
     const ids = [...new Set(reservations.map(({ id, heldFor }) => heldFor ?? id))];
     if (choice !== 'cancel') throw await askAbout(ctx, venue, ids);
     for (const id of ids) {
-        const reservation = await lockReservation(ctx, id);
+        const reservation = await lockRow(ctx, 'reservations', id);
         const isOnlyTheChange = reservation.changedFrom && !reservations.some(({ heldFor }) => heldFor === id);
         if (isOnlyTheChange) await declineRequest(ctx, venue, reservation, reason);
         else await cancelAs('venue', ctx, venue, reservation, reason);

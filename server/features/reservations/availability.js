@@ -3,15 +3,13 @@ import { addDays, DAY_MINUTES, localAt, minuteOf } from '@city-plans/rules/hours
 import { DAYS_AHEAD, SEARCH_REACH_MINUTES } from '@city-plans/rules/reservations/limits.js';
 import { eveningAt, nearestSlots, slotMinutesOn } from '@city-plans/rules/reservations/slots.js';
 import { findRoom, partyProblem } from '@city-plans/rules/reservations/tables.js';
-import { toInstant, toLocal, whenClockReaches } from '../../time/zone.js';
+import { toInstant, toLocal, toLocalDate, whenClockReaches } from '../../time/zone.js';
 import { loadFloor, loadFloors } from './queries.js';
 import { cancelUntil } from './view.js';
 
 const DAYS_A_LOOK = 7;
 
-export const todayAt = (venue, now) => toLocal(now, venue.zone).slice(0, 10);
-
-export const lastEveningAt = (venue, now) => addDays(todayAt(venue, now), DAYS_AHEAD);
+export const lastEveningAt = (venue, now) => addDays(toLocalDate(now, venue.zone), DAYS_AHEAD);
 
 /** Why a venue takes no reservations at all, or null. */
 export function venueProblem({ status, ownerId, takesReservations, schedule, name }) {
@@ -54,7 +52,7 @@ async function firstEveningWithRoom(ctx, venue, from, { partySize, exceptId }) {
 
 /** Today, or yesterday while its night still has slots ahead. */
 function firstEveningAt(venue, now) {
-    const today = todayAt(venue, now);
+    const today = toLocalDate(now, venue.zone);
     const eve = addDays(today, -1);
     return slotsOn(venue, eve, now).length > 0 ? eve : today;
 }
@@ -81,7 +79,7 @@ async function ownReservationId({ db }, id, user) {
 export async function listSlots(ctx, venue, user, { date, time, partySize, changing }) {
     const { now } = ctx;
     const days = {
-        today: todayAt(venue, now),
+        today: toLocalDate(now, venue.zone),
         firstDate: firstEveningAt(venue, now),
         lastDate: lastEveningAt(venue, now),
     };

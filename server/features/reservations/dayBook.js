@@ -5,9 +5,8 @@ import { guestsOf, isActive } from '@city-plans/rules/reservations/status.js';
 import { freeTables, smallestTableWithRoom, stayFrom } from '@city-plans/rules/reservations/tables.js';
 import { later } from '../../clock.js';
 import { conflict, invalid } from '../../errors.js';
-import { toLocal, whenClockReaches } from '../../time/zone.js';
+import { toLocal, toLocalDate, whenClockReaches } from '../../time/zone.js';
 import { publishUpdate } from './announce.js';
-import { todayAt } from './availability.js';
 import { withReservation, withVenue } from './locks.js';
 import { insertReservation, loadFloor, tablesOf, updateReservation } from './queries.js';
 import { requireStart } from './takeSlot.js';
@@ -64,7 +63,7 @@ export const addVenueBooking = (outerCtx, venueId, { name, phone, tableId, ...de
         const startsAt = requireStart(venue, details);
         const endsAt = later(startsAt, venue.stayMinutes * MINUTE_MS);
         if (endsAt <= ctx.now) throw invalid('time', 'That stay would already be over.');
-        if (details.date > addDays(todayAt(venue, ctx.now), MAX_DAYS_AHEAD)) {
+        if (details.date > addDays(toLocalDate(ctx.now, venue.zone), MAX_DAYS_AHEAD)) {
             throw invalid('date', 'Choose a day within a year.');
         }
         const stay = stayFrom(startsAt.getTime(), details.partySize, venue.stayMinutes);

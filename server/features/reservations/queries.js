@@ -17,16 +17,6 @@ export const upcomingAt = (now) =>
     sql`(${activeAt(now)} and reservations.ends_at > ${now}
         and reservations.starts_at > ${new Date(now - LONGEST_STAY_MS)})`;
 
-/**
- * Whatever changes a venue's bookings, tables or hours holds its row first, so each sees the others' whole result.
- * The table's own constraints stand behind this.
- */
-export const lockVenue = ({ db }, id) =>
-    db.selectFrom('venues').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
-
-export const lockReservation = ({ db }, id) =>
-    db.selectFrom('reservations').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
-
 export const updateReservation = ({ db }, id, changes) =>
     db.updateTable('reservations').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
