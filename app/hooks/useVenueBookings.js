@@ -2,6 +2,7 @@ import { http } from '../services/http';
 import { useAffectedBookings } from './useAffectedBookings';
 import { useApiQuery, usePagedQuery, useWrite } from './useApi';
 import { useOnline } from './useOnline';
+import { useReservationWrite } from './useReservations';
 
 // A failed refresh is tried again by itself: nobody on the floor has a hand free to pull down.
 const RETRY_MS = 10_000;
@@ -25,6 +26,9 @@ export function useIsOutOfDate({ data, isError }) {
     const isOnline = useOnline();
     return Boolean(data) && (isError || !isOnline);
 }
+
+export const useMoveTable = (id) =>
+    useReservationWrite((tableId) => http.put(`/reservations/${id}/table`, { tableId }));
 
 export const useBookingSettings = (venueId) =>
     useApiQuery(['bookingSettings', venueId], `/venues/${venueId}/booking`, { gcTime: 0 });

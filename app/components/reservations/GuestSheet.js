@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { useNow } from '../../hooks/useNow';
-import { useReservationAction, useReservationWrite } from '../../hooks/useReservations';
-import { http } from '../../services/http';
+import { useReservationAction } from '../../hooks/useReservations';
+import { useMoveTable } from '../../hooks/useVenueBookings';
 import { layout } from '../../styles';
 import { formatDateTime } from '../../utils/time';
 import { countOf, joinFacts } from '../../utils/words';
@@ -45,7 +45,7 @@ export default function GuestSheet({ reservation, book, onClose }) {
     const now = useNow(15_000);
     const [isCancelling, setCancelling] = useState(false);
     const noShow = useReservationAction(id, 'no-show', { success: 'Marked as a no-show' });
-    const move = useReservationWrite((tableId) => http.put(`/reservations/${id}/table`, { tableId }));
+    const move = useMoveTable(id);
     const isOn = isActive(reservation) && now < Date.parse(endsAt);
 
     async function handleNoShow() {

@@ -30,8 +30,8 @@ export default function MenuSourceSheet({ venueId, menuUrl, onClose }) {
                 busy={upload.isPending}
                 onPress={upload.mutate}
             />
-            <Text variant="meta" center>
-                or
+            <Text variant="caption" center>
+                A PDF is published as it is, with its author and other details.
             </Text>
             <Form
                 initialValues={{ url: link }}
@@ -40,7 +40,7 @@ export default function MenuSourceSheet({ venueId, menuUrl, onClose }) {
             >
                 <FormField
                     name="url"
-                    label="Link"
+                    label="Or a link"
                     placeholder="https://"
                     inputMode="url"
                     autoCapitalize="none"
