@@ -26,6 +26,7 @@ export default function Badge({ title, tone = 'neutral', icon: Icon, style }) {
 
 const styles = StyleSheet.create({
     badge: {
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.xs,

@@ -40,9 +40,20 @@ export default function Banner() {
         banner.onPress?.();
     }
 
+    // It covers the Back button, which is often the next thing pressed after a save.
+    const isInTheWay = banner.tone === 'success' && !banner.onPress;
+    const Surface = isInTheWay ? View : Tappable;
+
     return (
-        <Animated.View role="alert" style={[styles.place, { top: top + space.sm, transform: [{ translateY }] }]}>
-            <Tappable onPress={handlePress} style={styles.banner}>
+        <Animated.View
+            role="alert"
+            style={[
+                styles.place,
+                isInTheWay && styles.untouchable,
+                { top: top + space.sm, transform: [{ translateY }] },
+            ]}
+        >
+            <Surface onPress={handlePress} style={styles.banner}>
                 <IconDisc {...TONES[banner.tone ?? 'notice']} size={36} />
                 <View style={layout.fill}>
                     <Text bold>{banner.title}</Text>
@@ -52,13 +63,14 @@ export default function Banner() {
                         </Text>
                     ) : null}
                 </View>
-            </Tappable>
+            </Surface>
         </Animated.View>
     );
 }
 
 const styles = StyleSheet.create({
     place: { position: 'absolute', left: space.md, right: space.md },
+    untouchable: { pointerEvents: 'none' },
     banner: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -36,7 +36,7 @@ export default function Button({ title, variant = 'primary', icon: Icon, small, 
             {variant === 'primary' && (
                 <LinearGradient colors={gradients.button} end={ACROSS} start={START} style={styles.overlay} />
             )}
-            <View style={[layout.row, busy && styles.hidden]}>
+            <View style={[layout.row, styles.face, busy && styles.hidden]}>
                 {Icon && <Icon size={18} color={colors[ink]} />}
                 <Text variant={small || variant === 'link' ? 'tab' : 'button'} color={ink} center style={layout.shrink}>
                     {title}
@@ -58,12 +58,14 @@ const styles = StyleSheet.create({
     button: {
         minHeight: sizes.button,
         minWidth: sizes.touch,
+        maxWidth: '100%',
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: space.xl,
         paddingVertical: space.xs,
         borderRadius: radii.pill,
     },
+    face: { maxWidth: '100%' },
     small: { minHeight: sizes.touch, paddingHorizontal: space.lg },
     overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: radii.pill },
     hidden: { opacity: 0 },

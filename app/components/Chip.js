@@ -10,7 +10,7 @@ export default function Chip({ title, icon: Icon, selected, style, ...props }) {
         <Tappable label={title} selected={selected} style={[styles.target, style]} {...props}>
             <View style={[styles.pill, selected && styles.selected]}>
                 {Icon && <Icon size={14} color={colors[ink]} />}
-                <Text variant="meta" color={ink} bold numberOfLines={1} style={layout.shrink}>
+                <Text variant="meta" color={ink} bold numberOfLines={1} style={[layout.shrink, styles.title]}>
                     {title}
                 </Text>
             </View>
@@ -32,5 +32,7 @@ const styles = StyleSheet.create({
         borderColor: colors.chipBorder,
         backgroundColor: colors.chip,
     },
+    // A row that scrolls sideways sets no limit of its own.
+    title: { maxWidth: 280 },
     selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

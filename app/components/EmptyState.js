@@ -8,7 +8,7 @@ export default function EmptyState({ icon, title, message, action, onAction, com
     return (
         <View style={[styles.state, !compact && styles.roomy]}>
             {icon && <IconDisc icon={icon} size={compact ? 44 : 72} />}
-            <View style={layout.tight}>
+            <View style={[layout.tight, styles.words]}>
                 <Text variant={compact ? 'name' : 'heading'} center>
                     {title}
                 </Text>
@@ -26,5 +26,6 @@ export default function EmptyState({ icon, title, message, action, onAction, com
 
 const styles = StyleSheet.create({
     state: { alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+    words: { alignSelf: 'stretch' },
     roomy: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.xxl, paddingVertical: 2 * space.xl },
 });

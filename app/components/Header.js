@@ -7,6 +7,9 @@ import BackButton from './BackButton';
 import Badge from './Badge';
 import Text from './Text';
 
+// A header never scrolls away, so it must leave room for the screen.
+const MOST_TEXT_SCALE = 1.4;
+
 export default function Header({ title, subtitle, right, isTab }) {
     const { top } = useSafeAreaInsets();
     const { demo } = useConfig();
@@ -21,7 +24,7 @@ export default function Header({ title, subtitle, right, isTab }) {
                             role="heading"
                             variant={isTab ? 'display' : 'heading'}
                             numberOfLines={2}
-                            maxFontSizeMultiplier={1.4}
+                            maxFontSizeMultiplier={MOST_TEXT_SCALE}
                             style={layout.shrink}
                         >
                             {title}
@@ -29,7 +32,7 @@ export default function Header({ title, subtitle, right, isTab }) {
                         {isTab && demo && <Badge title="Demo" tone="price" />}
                     </View>
                     {subtitle ? (
-                        <Text variant="meta" numberOfLines={1}>
+                        <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
                             {subtitle}
                         </Text>
                     ) : null}

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useTextScale';
 import { colors, layout, sizes, space } from '../styles';
 import IconDisc from './IconDisc';
 import Tappable from './Tappable';
@@ -8,9 +9,10 @@ import Text from './Text';
 /** `right` sits outside the pressed area, so it may hold buttons of its own. */
 export default function ListRow({ title, subtitle, icon, left, right, color, divider = true, style, ...props }) {
     const Body = props.onPress ? Tappable : View;
+    const isLarge = useIsLargeText();
     return (
-        <View style={[layout.row, divider && layout.divider, style]}>
-            <Body style={styles.body} {...props}>
+        <View style={[layout.row, isLarge && styles.wrapping, divider && layout.divider, style]}>
+            <Body style={[styles.body, isLarge && styles.wideBody]} {...props}>
                 {icon ? <IconDisc icon={icon} color={color} size={36} /> : left}
                 <View style={layout.fill}>
                     <Text variant="large" color={color} style={styles.title}>
@@ -34,5 +36,8 @@ const styles = StyleSheet.create({
         gap: space.md,
         paddingVertical: space.sm + 2,
     },
+    // With large text, a wide `right` drops below the words rather than squeeze them.
+    wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: space.sm },
+    wideBody: { minWidth: '70%' },
     title: { fontWeight: '600' },
 });

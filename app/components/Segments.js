@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useTextScale';
 import { colors, layout, sizes, space } from '../styles';
 import Tappable from './Tappable';
 import Text from './Text';
 
 export default function Segments({ options, value, onChange, style }) {
+    const isLarge = useIsLargeText();
     return (
         <View role="tablist" style={[styles.row, layout.divider, style]}>
             {options.map((option) => {
@@ -15,7 +17,11 @@ export default function Segments({ options, value, onChange, style }) {
                         label={option.label}
                         selected={selected}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, selected && styles.selected]}
+                        style={[
+                            styles.segment,
+                            isLarge ? styles.asWideAsItsWord : layout.fill,
+                            selected && styles.selected,
+                        ]}
                     >
                         <Text variant="tab" color={selected ? 'text' : 'secondary'} center>
                             {option.label}
@@ -28,9 +34,9 @@ export default function Segments({ options, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    asWideAsItsWord: { flexGrow: 1, paddingHorizontal: space.xs },
     segment: {
-        flex: 1,
         minHeight: sizes.touch + space.xs,
         justifyContent: 'center',
         marginBottom: -1,

@@ -22,7 +22,8 @@ export default function Text({ variant = 'body', color, bold = false, center = f
 }
 
 const styles = StyleSheet.create({
-    text: { color: colors.text },
+    // A browser, unlike a phone, would let one long word widen its box.
+    text: { minWidth: 0, maxWidth: '100%', color: colors.text },
     bold: { fontWeight: '700' },
     center: { textAlign: 'center' },
 });

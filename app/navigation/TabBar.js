@@ -39,6 +39,7 @@ export default function TabBar({ state, descriptors, navigation, insets, hidden 
                             color={selected ? 'text' : 'secondary'}
                             numberOfLines={1}
                             maxFontSizeMultiplier={1.15}
+                            style={styles.name}
                         >
                             {route.name}
                         </Text>
@@ -50,8 +51,10 @@ export default function TabBar({ state, descriptors, navigation, insets, hidden 
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', paddingTop: space.sm + 2 },
+    bar: { flexDirection: 'row', paddingTop: space.sm + 2, paddingHorizontal: space.xs },
     tab: { flex: 1, alignItems: 'center', gap: space.xs },
+    // One of six in bold is a little wider than its tab on a small phone.
+    name: { maxWidth: '120%' },
     disc: {
         width: sizes.touch,
         height: sizes.touch,

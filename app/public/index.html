@@ -18,6 +18,10 @@
             #root {
                 display: flex;
             }
+            /* An icon keeps its size beside long text, as on a phone. */
+            svg {
+                flex-shrink: 0;
+            }
             /* A field shows its focus with its own border, and a sheet needs none. */
             input:not([type='checkbox']),
             textarea,

@@ -2,82 +2,67 @@
 export function layoutFaults() {
     const LEAST_TARGET = 44;
     const SLACK = 1.5;
+    // Letters may stand a little taller than their line.
+    const OVERHANG = 6;
     // A longer word may be wider than the screen, and has to break.
     const LONGEST_WHOLE_WORD = 12;
-    const TARGETS =
-        'a, input, textarea, select, [role=button], [role=link], [role=tab], [role=switch], [role=radio], [role=checkbox]';
+    const ROLES = ['button', 'link', 'tab', 'switch', 'radio', 'checkbox'];
+    const TARGETS = ['a, input, textarea, select', ...ROLES.map((role) => `[role=${role}]`)].join();
+    // What is drawn on a map runs off its edges.
+    const MAP = '[role=group][aria-label=Map]';
 
-    const top = [...document.querySelectorAll('[aria-modal]')].findLast((modal) => modal.checkVisibility());
     const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
     const nameOf = (element) => `"${(element.ariaLabel ?? element.textContent).slice(0, 40)}"`;
     const boxOf = (element) => element.getBoundingClientRect();
+    const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
 
-    function isTooSmall(target) {
-        const { width, height } = boxOf(target);
-        const isInSentence = getComputedStyle(target).display === 'inline';
-        return !isInSentence && Math.round(Math.min(width, height)) < LEAST_TARGET;
-    }
+    /** Whether `box` leaves `element` or any box around it. What scrolls or ends in "…" may hold more than it shows. */
+    function spills(box, element, { across, down }) {
+        if (!element || element.closest(MAP)) return false;
+        const style = getComputedStyle(element);
+        const outer = boxOf(element);
+        if (style.textOverflow === 'ellipsis') return spills(outer, element.parentElement, { across, down });
 
-    function rangeOf(node, start = 0, end = node.length) {
-        const range = new Range();
-        range.setStart(node, start);
-        range.setEnd(node, end);
-        return range;
-    }
-
-    /** Whether `box`, drawn by `element`, leaves any box around it. What scrolls or ends in "…" may hold more. */
-    function spills(box, element) {
-        let [across, down] = [true, true];
-        for (let outer = element; outer && (across || down); outer = outer.parentElement) {
-            const style = getComputedStyle(outer);
-            if (style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none')
-                return spills(boxOf(outer), outer.parentElement);
-            if (outer.ariaLabel === 'Map' && outer.role === 'group') return false;
-            const [scrollsAcross, scrollsDown] = [style.overflowX, style.overflowY].map((overflow) =>
-                /auto|scroll/.test(overflow),
-            );
-            across &&= !scrollsAcross || scrollsDown;
-            down &&= !scrollsDown;
-            const { left, right, top, bottom, width, height } = boxOf(outer);
-            if (style.display === 'inline' || width * height === 0) continue;
-            // A negative margin takes a row past its parent on purpose, so only a box that hides counts sideways.
-            const hides = style.overflowX !== 'visible' || outer.matches(TARGETS);
-            if (across && hides && (box.left < left - SLACK || box.right > right + SLACK)) return true;
-            const middle = (box.top + box.bottom) / 2;
-            const reach = outer === element ? 0 : box.height / 2 - 4 * SLACK;
-            if (down && (middle - reach < top || middle + reach > bottom)) return true;
-            if (style.position === 'absolute') down = false;
+        across &&= !scrolls(style.overflowX) || scrolls(style.overflowY);
+        down &&= !scrolls(style.overflowY);
+        if (style.display !== 'inline' && outer.width > 0 && outer.height > 0) {
+            // A negative margin takes a row past its parent on purpose, so sideways only an edge that shows counts.
+            const hasEdge = style.overflowX !== 'visible' || element.matches(TARGETS);
+            if (across && hasEdge && (box.left < outer.left - SLACK || box.right > outer.right + SLACK)) return true;
+            if (down && (box.top < outer.top - OVERHANG || box.bottom > outer.bottom + OVERHANG)) return true;
         }
-        return false;
+        const isInFlow = style.position !== 'absolute' && parseFloat(style.marginTop) >= 0;
+        return spills(box, element.parentElement, { across, down: down && isInFlow });
     }
 
-    function brokenWord(node) {
-        const words = [...node.data.matchAll(/[\p{L}\p{N}€][\p{L}\p{N}:.,€]*/gu)];
-        return words.find(({ 0: word, index }) => {
-            const lines = new Set(
-                [...rangeOf(node, index, index + word.length).getClientRects()].map(({ top }) => top),
-            );
-            return word.length <= LONGEST_WHOLE_WORD && lines.size > 1;
-        })?.[0];
+    function* targetFaults(target) {
+        const box = boxOf(target);
+        const [width, height] = [box.width, box.height].map(Math.round);
+        const isInSentence = getComputedStyle(target).display === 'inline';
+        if (!isInSentence && Math.min(width, height) < LEAST_TARGET) yield `${nameOf(target)} is ${width} by ${height}`;
+        if (spills(box, target.parentElement, { across: true })) yield `${nameOf(target)} overflows`;
     }
 
-    const faults = [];
-    const scope = top ?? document.body;
-    for (const target of [...scope.querySelectorAll(TARGETS)].filter(isShown)) {
-        const { width, height } = boxOf(target);
-        if (isTooSmall(target)) faults.push(`${nameOf(target)} is only ${Math.round(width)} by ${Math.round(height)}`);
-        if (spills(boxOf(target), target.parentElement)) faults.push(`${nameOf(target)} overflows`);
+    function* textFaults(node) {
+        for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}€][\p{L}\p{N}:.,€]*/gu)) {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+            if (lines.size > 1 && word.length <= LONGEST_WHOLE_WORD) yield `"${word}" is broken across lines`;
+            if (spills(range.getBoundingClientRect(), node.parentElement, { across: true, down: true })) {
+                yield `${nameOf(node.parentElement)} is clipped`;
+            }
+        }
     }
 
-    const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
-    while (texts.nextNode()) {
-        const node = texts.currentNode;
-        const element = node.parentElement;
-        if (!node.data.trim() || !isShown(element) || element.closest('svg, textarea')) continue;
-        if (spills(rangeOf(node, 0, node.data.trimEnd().length).getBoundingClientRect(), element))
-            faults.push(`${nameOf(element)} is clipped`);
-        const word = brokenWord(node);
-        if (word) faults.push(`"${word}" is broken across lines`);
-    }
+    const scope = [...document.querySelectorAll('[aria-modal]')].findLast(isShown) ?? document.body;
+    const texts = [...scope.querySelectorAll(':not(svg *, textarea)')]
+        .filter(isShown)
+        .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text));
+    const faults = [
+        ...[...scope.querySelectorAll(TARGETS)].filter(isShown).flatMap((target) => [...targetFaults(target)]),
+        ...texts.flatMap((node) => [...textFaults(node)]),
+    ];
     return [...new Set(faults)];
 }
