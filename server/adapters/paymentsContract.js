@@ -2,24 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-/**
- * What the server relies on in a payment adapter, as node:test tests. Run it against the processor's sandbox:
- *
- *     import { testPaymentAdapter } from 'city-plans/server/adapters/paymentsContract.js';
- *     import { payments } from './my-adapters.js';
- *     testPaymentAdapter(() => payments, { declinedAmount: 666, pay: (url) => payInSandbox(url) });
- *
- * The adapter has three calls. Amounts are in the currency's minor unit.
- *     charge(amount, currency, ref)  {status: 'approved'}, {status: 'declined', reason}, or {status: 'pending', url}
- *                                    where the buyer pays. With the same `ref` it takes no more money.
- *     status(ref)                    the same, or {status: 'unknown'} for a ref that it never received, or
- *                                    {status: 'refunded'}. An abandoned payment page must end as declined.
- *     refund(ref)                    returns the whole charge, once however often it is called.
- * A call throws when it can't tell what happened. The server then asks again later.
- *
- * Options: `amount` and `currency` that the sandbox approves; a `declinedAmount`, if it has one; `pay(url)`, which
- * completes a pending charge; and `countCharges(ref)`, how many charges the processor's own books show.
- */
+/** What the server relies on in a payment adapter, as node:test tests. docs/adapters.md has the calls and options. */
 export function testPaymentAdapter(getAdapter, options = {}) {
     const { amount = 1500, currency = 'EUR', declinedAmount, pay, countCharges } = options;
     const charge = (ref, minor = amount) => getAdapter().charge(minor, currency, ref);

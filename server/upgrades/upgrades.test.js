@@ -85,6 +85,15 @@ for (const release of releases) {
     });
 }
 
+test('an older backup is refused by a database that is already newer, which keeps its schema', async (t) => {
+    const data = await throwawayData();
+    t.after(() => data.discard());
+    await inspectData(data.env, allRows);
+    const { output } = await restore(readSnapshot(path.join(RELEASES, releases[0])), data);
+    assert.match(output, /^city-plans: restore needs an unused database/);
+    assert.deepEqual((await inspectData(data.env, allRows)).users, []);
+});
+
 describe('data made by a newer release', () => {
     const NEWER = '999-not-written-yet';
     let data;
