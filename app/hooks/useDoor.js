@@ -14,6 +14,8 @@ export const useDoorEvents = (venueId) =>
         // Hours may pass between opening the scanner with a signal and needing it without one.
         gcTime: Infinity,
         meta: { persist: true },
+        staleTime: 0,
+        refetchInterval: ({ state }) => state.data?.items.length === 0 && REFRESH_MS,
     });
 
 // These read what the phone has stored, so they run with no signal too.

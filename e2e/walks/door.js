@@ -9,10 +9,12 @@ let nights = 0;
 
 /** Tonight's event with three orders, at a place of the city. Each run has its own, under its own title. */
 async function setScene({ server, places }) {
-    const venue = places.find(({ category }) => category === 'nightlife');
+    const venue = places.at(-1);
     const [ana, nuria] = [await server.signUp('Ana Ruiz'), await server.signUp('Nuria Vega')];
     const startsAt = later(server.clock.now(), HOUR_MS).toISOString();
     const event = await publishEvent(server, venue.owner, venue, { title: `Disco Vol. ${++nights}`, startsAt });
+    // A later one, so that the door has to choose.
+    await publishEvent(server, venue.owner, venue);
     const tickets = [await event.buy(ana, 3), await event.buy(ana, 2), await event.buy(ana, 1)];
     return { venue, ana, nuria, event, tickets };
 }
@@ -46,9 +48,6 @@ export async function doorWalk(run) {
     const { venue, ana, event } = scene;
     const [first, second, third] = scene.tickets.map(({ qrToken }) => qrToken);
     const door = await acceptInvitation(run, scene);
-    // So that there is always an event to choose, whatever the city has.
-    await publishEvent(run.server, venue.owner, venue);
-    await door.reload();
 
     await press(door, 'Scan tickets', 'Change event');
     await button(door, new RegExp(`^${event.title} `)).waitFor();
@@ -79,6 +78,8 @@ export async function doorWalk(run) {
     // Meanwhile another door, which has a signal, lets one of the same tickets in.
     await venue.owner.post('/tickets/scan', { postId: event.id, qrToken: third });
     await door.unroute('**/*');
+    // To the next try at sending.
+    await door.clock.fastForward(15_000);
     await see(door, '1 conflict');
     await see(door, '6 of 6 inside');
     await door.getByText(/^Admitted again/).scrollIntoViewIfNeeded();

@@ -1,11 +1,11 @@
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
-import { toLocal } from '../../time/zone.js';
+import { toLocalDate } from '../../time/zone.js';
 
 const NOTHING = { views: 0, saves: 0, goings: 0, taps: 0 };
 
 /** A post's counts for the last `dayCount` days at its venue, today included. */
 export async function readMetrics({ db, now }, post, venue, dayCount) {
-    const today = toLocal(now, venue.zone).slice(0, 10);
+    const today = toLocalDate(now, venue.zone);
     const dates = Array.from({ length: dayCount }, (_, index) => addDays(today, index + 1 - dayCount));
     const rows = await db
         .selectFrom('metricsDaily')

@@ -2,7 +2,7 @@ import { DAY_MS } from '@city-plans/rules/constants.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
 import { notFound } from '../../errors.js';
-import { toLocal } from '../../time/zone.js';
+import { toLocalDate } from '../../time/zone.js';
 
 const METRIC_OF_KIND = { view: 'views', save: 'saves', going: 'goings', tap: 'taps' };
 const KEEP_MS = 91 * DAY_MS;
@@ -25,7 +25,7 @@ async function findTarget(db, targetId, userId) {
 function countTowardsMetrics({ db, now }, { postId, zone }, metric) {
     return db
         .insertInto('metricsDaily')
-        .values({ postId, day: toLocal(now, zone).slice(0, 10), [metric]: 1 })
+        .values({ postId, day: toLocalDate(now, zone), [metric]: 1 })
         .onConflict((clash) =>
             clash.columns(['postId', 'day']).doUpdateSet({ [metric]: sql`${sql.ref(`metricsDaily.${metric}`)} + 1` }),
         )
@@ -64,7 +64,7 @@ export async function withdrawInteraction({ db }, userId, targetId, kind) {
     await db
         .updateTable('metricsDaily')
         .set({ [metric]: sql`greatest(0, ${sql.ref(metric)} - 1)` })
-        .where((where) => where.and({ postId: target.postId, day: toLocal(rows[0].at, target.zone).slice(0, 10) }))
+        .where((where) => where.and({ postId: target.postId, day: toLocalDate(rows[0].at, target.zone) }))
         .execute();
 }
 

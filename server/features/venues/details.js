@@ -1,6 +1,6 @@
 import { hoursFromWeek } from '@city-plans/rules/hours/schedule.js';
 import { anyObject, array, boolean, extend, instant, string } from '../../http/shapes.js';
-import { toLocal } from '../../time/zone.js';
+import { toLocalDate } from '../../time/zone.js';
 import { toVenueCard, venueCard } from './card.js';
 
 export const venueDetails = extend(venueCard, {
@@ -29,7 +29,7 @@ const exactHours = (week) =>
 /** A venue's own fields, for its page and its editors. */
 export const toVenueDetails = (venue, now, origin) => ({
     ...toVenueCard(venue, now, origin),
-    today: toLocal(now, venue.zone).slice(0, 10),
+    today: toLocalDate(now, venue.zone),
     hours: exactHours(venue.schedule?.week),
     isSuspended: venue.suspendedAt !== null,
 });

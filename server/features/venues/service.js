@@ -3,6 +3,7 @@ import { CITY_RADIUS_KM, findCity } from '@city-plans/rules/cities/index.js';
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { possibleWeekMinutes, scheduleFromHours } from '@city-plans/rules/hours/schedule.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
+import { lockRow } from '../../db/lockRow.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { nearestArea } from '../cities/service.js';
@@ -67,13 +68,7 @@ export async function createVenue({ db, now }, owner, { hours, ...details }) {
  */
 export const editVenue = (outerCtx, id, edit) =>
     inTransaction(outerCtx, async (ctx) => {
-        const { db } = ctx;
-        const venue = await db
-            .selectFrom('venues')
-            .selectAll()
-            .where('id', '=', id)
-            .forNoKeyUpdate()
-            .executeTakeFirst();
+        const venue = await lockRow(ctx, 'venues', id);
         if (!venue) throw notFound('place');
 
         const changes = Object.entries(await edit(ctx, venue)).filter(
@@ -83,7 +78,7 @@ export const editVenue = (outerCtx, id, edit) =>
 
         const editedFields = [...new Set([...venue.editedFields, ...changes.map(([column]) => column)])];
         const columns = withDerivedColumns({ ...Object.fromEntries(changes), editedFields });
-        return db.updateTable('venues').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
+        return ctx.db.updateTable('venues').set(columns).where('id', '=', id).returningAll().executeTakeFirst();
     });
 
 export const confirmPin = (ctx, id, pin) =>
