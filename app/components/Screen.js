@@ -16,7 +16,7 @@ export default function Screen({ title, subtitle, right, footer, scroll = true, 
     const clearance = { paddingBottom: isTab || footer ? 0 : bottom };
     // The keyboard covers the home bar, so the room kept for that may go beneath it.
     const spare = isTab ? 0 : Math.max(0, bottom - space.md);
-    const fieldInView = useFieldInView(props.ref);
+    const fieldInView = useFieldInView({ ref: props.ref });
 
     return (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-spare} style={styles.screen}>

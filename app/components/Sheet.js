@@ -2,13 +2,15 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoverContext } from '../context/CoverContext';
 import { useConfirm } from '../context/DialogContext';
 import { SheetContext } from '../context/SheetContext';
 import { DISCARD_QUESTION } from '../hooks/useDiscardGuard';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { useModalFocus } from '../hooks/useModalFocus';
 import { useSystemBack } from '../hooks/useSystemBack';
 import { hideKeyboard } from '../services/keyboard';
@@ -61,6 +63,9 @@ function OpenSheet({ title, onClose, tall = false, children }) {
     const isFocused = useIsFocused();
     useSystemBack(isFocused, handleDismiss);
     useModalFocus(frame, isFocused, handleDismiss);
+    const cover = useContext(CoverContext);
+    useEffect(cover, [cover]);
+    const fieldInView = useFieldInView({ covered: footer ? footerHeight : 0 });
 
     return (
         <View
@@ -91,7 +96,7 @@ function OpenSheet({ title, onClose, tall = false, children }) {
                 backgroundComponent={Surface}
                 handleComponent={Handle}
             >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...fieldInView}>
                     <View style={[styles.content, { paddingBottom: (footer ? footerHeight : bottom) + space.lg }]}>
                         <View style={layout.between}>
                             <Text variant="heading" role="heading" aria-level={2} style={layout.fill}>

@@ -6,23 +6,27 @@ import { space } from '../styles';
 const MARGIN = 2 * space.xl;
 
 /**
- * Props for a ScrollView that the keyboard makes shorter: it scrolls to the field being typed in.
- * Android and browsers do so by themselves.
+ * Props for a ScrollView: when the keyboard makes it shorter, it scrolls to the field being typed in.
+ * `covered` is how much of its foot lies beneath something else, and `ref` is for a caller that scrolls it too.
  */
-export function useFieldInView(givenRef) {
+export function useFieldInView({ ref: givenRef, covered = 0 }) {
     const ownRef = useRef(null);
     const ref = givenRef ?? ownRef;
+    const innerViewRef = useRef(null);
     const offset = useRef(0);
-    if (Platform.OS !== 'ios') return null;
+    if (Platform.OS === 'web') return { style: { scrollPaddingBottom: covered } };
 
     function onLayout({ nativeEvent: { layout } }) {
-        const field = TextInput.State.currentlyFocusedInput();
-        field?.measureLayout(ref.current.getInnerViewRef(), (_left, top, _width, height) => {
-            const y = Math.min(top, top + height + MARGIN - layout.height);
+        // A field of some other view fails to be measured against this one, and is left alone.
+        TextInput.State.currentlyFocusedInput()?.measureLayout(innerViewRef.current, (_left, top, _width, height) => {
+            const y = Math.min(top, top + height + MARGIN + covered - layout.height);
             if (y > offset.current) ref.current?.scrollTo({ y });
         });
     }
 
-    const onScroll = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
-    return { ref, onLayout, onScroll };
+    function onScroll({ nativeEvent }) {
+        offset.current = nativeEvent.contentOffset.y;
+    }
+
+    return { ref, innerViewRef, onLayout, onScroll };
 }

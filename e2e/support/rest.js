@@ -13,7 +13,7 @@ function isAtRest() {
     const isBusy =
         window.openCalls > 0 ||
         document.fonts.status === 'loading' ||
-        !document.querySelector('[role=button]') ||
+        !document.querySelector('[role=button], [role=tab]') ||
         [...document.querySelectorAll('[aria-label=Loading]')].some((spinner) => spinner.checkVisibility());
     const look = document.body.innerHTML;
     window.stillFrames = !isBusy && look === window.lastLook ? window.stillFrames + 1 : 0;
