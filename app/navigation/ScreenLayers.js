@@ -35,16 +35,19 @@ export default function ScreenLayers({ canGoBack, children }) {
         <>
             <ErrorBoundary escape={canGoBack && <BackButton />}>
                 <CoverContext value={cover}>
-                    <PortalProvider>
-                        {/* TalkBack knows nothing of modal views, and would read on beneath a sheet. */}
-                        <View
-                            collapsable={false}
-                            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-                            style={layout.fill}
-                        >
-                            {children}
-                        </View>
-                    </PortalProvider>
+                    {/* A sheet hides its siblings from VoiceOver, and the banner must not be one. */}
+                    <View collapsable={false} style={layout.fill}>
+                        <PortalProvider>
+                            {/* TalkBack knows nothing of modal views, and would read on beneath a sheet. */}
+                            <View
+                                collapsable={false}
+                                importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+                                style={layout.fill}
+                            >
+                                {children}
+                            </View>
+                        </PortalProvider>
+                    </View>
                 </CoverContext>
             </ErrorBoundary>
             {isFocused && <Banner />}

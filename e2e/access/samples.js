@@ -10,18 +10,41 @@ export async function findRecords(server) {
     const menu = await first(owner, `/venues/${venueId}/menus`);
     return {
         people: { member, owner, operator },
-        venueId,
-        clubId: venues.find(({ name }) => name === 'Sala Lechuza').id,
-        postId: ticket.postId,
-        ticketId: ticket.id,
-        bookingId: (await first(member, '/reservations')).id,
-        menuId: menu.id,
-        itemId: menu.sections[0].items[0].id,
-        userId: member.id,
+        ids: {
+            venueId,
+            clubId: venues.find(({ name }) => name === 'Sala Lechuza').id,
+            postId: ticket.postId,
+            ticketId: ticket.id,
+            bookingId: (await first(member, '/reservations')).id,
+            menuId: menu.id,
+            itemId: menu.sections[0].items[0].id,
+            userId: member.id,
+        },
     };
 }
 
 const tab = (name) => (page) => openTab(page, name);
+
+/** The screens that only a venue's own people can use. */
+export const OWNERS_SAMPLES = {
+    VenuePin: { as: 'owner', params: { venueId: 'venueId' } },
+    EditVenue: { as: 'owner', params: { venueId: 'venueId' } },
+    EditHours: { as: 'owner', params: { venueId: 'venueId' }, views: [[/^Tuesday/], ['Add a special day']] },
+    VenueMedia: { as: 'owner', params: { venueId: 'venueId' } },
+    EditMenus: { as: 'owner', params: { venueId: 'venueId' }, views: [[/^Write a new menu/]] },
+    ImportMenu: { as: 'owner', params: { venueId: 'venueId' } },
+    EditMenu: { as: 'owner', params: { venueId: 'venueId', menuId: 'menuId' } },
+    EditMenuItem: { as: 'owner', params: { venueId: 'venueId', menuId: 'menuId', itemId: 'itemId' } },
+    DayBook: { as: 'owner', params: { venueId: 'venueId' }, views: [['Add a booking']] },
+    BookingSettings: { as: 'owner', params: { venueId: 'venueId' }, views: [['Add tables']] },
+    VenuePosts: { as: 'owner', params: { venueId: 'venueId' } },
+    NewPost: { as: 'owner', params: { venueId: 'clubId', kind: 'event' } },
+    ManagePost: { as: 'owner', params: { id: 'postId' } },
+    EditPost: { as: 'owner', params: { id: 'postId' } },
+    Metrics: { as: 'owner', params: { postId: 'postId' } },
+    Staff: { as: 'owner', params: { venueId: 'clubId' } },
+    Scanner: { as: 'owner', params: { venueId: 'clubId' } },
+};
 
 /**
  * For each route: who opens it (`as`, or a guest), with which `params`. Each of its `views` is a sheet, a dialog or
@@ -29,11 +52,11 @@ const tab = (name) => (page) => openTab(page, name);
  */
 export const SAMPLES = {
     Feed: { as: 'member' },
-    Explore: { views: [['Sort and filter'], ['Find a table'], ['Any area']] },
+    Explore: { views: [['Sort and filter'], ['Find a table'], ['Any area'], ['Events']] },
     Map: {},
-    Tickets: { as: 'member' },
+    Tickets: { as: 'member', views: [[tab('Past')]] },
     Profile: { as: 'member' },
-    Business: { as: 'owner' },
+    Business: { as: 'owner', views: [['Decline']] },
 
     NotFound: { link: '/app/no/such/screen' },
     City: {},
@@ -50,12 +73,12 @@ export const SAMPLES = {
     Saved: { as: 'member' },
     Going: { as: 'member', params: { targetId: 'postId' } },
     Report: { as: 'member', params: { targetType: 'venue', targetId: 'venueId' } },
-    Operator: { as: 'operator' },
+    Operator: { as: 'operator', views: [[tab(/^Claims/)], [tab(/^Venues/)]] },
 
     Place: {
         as: 'member',
         params: { id: 'venueId' },
-        views: [['Directions'], [/^(I'm going|Going)/], [tab('Community'), 'Write a comment']],
+        views: [[/^Open photo 1/], ['Directions'], [/^(I'm going|Going)/], [tab('Community'), 'Write a comment']],
     },
     Menu: { params: { venueId: 'venueId' }, views: [['Allergens']] },
     Reviews: { params: { venueId: 'venueId' } },
@@ -67,26 +90,10 @@ export const SAMPLES = {
     Ticket: { as: 'member', params: { id: 'ticketId' } },
 
     NewVenue: { as: 'member' },
-    VenuePin: { as: 'owner', params: { venueId: 'venueId' } },
-    EditVenue: { as: 'owner', params: { venueId: 'venueId' } },
-    EditHours: { as: 'owner', params: { venueId: 'venueId' }, views: [[/^Tuesday/], ['Add a special day']] },
-    VenueMedia: { as: 'owner', params: { venueId: 'venueId' } },
-    EditMenus: { as: 'owner', params: { venueId: 'venueId' }, views: [[/^Write a new menu/]] },
-    ImportMenu: { as: 'owner', params: { venueId: 'venueId' } },
-    EditMenu: { as: 'owner', params: { venueId: 'venueId', menuId: 'menuId' } },
-    EditMenuItem: { as: 'owner', params: { venueId: 'venueId', menuId: 'menuId', itemId: 'itemId' } },
     VenueReviews: { as: 'owner', params: { venueId: 'venueId' }, views: [['Reply']] },
-    DayBook: { as: 'owner', params: { venueId: 'venueId' }, views: [['Add a booking']] },
-    BookingSettings: { as: 'owner', params: { venueId: 'venueId' }, views: [['Add tables']] },
-    VenuePosts: { as: 'owner', params: { venueId: 'venueId' } },
-    NewPost: { as: 'owner', params: { venueId: 'clubId', kind: 'event' } },
-    ManagePost: { as: 'owner', params: { id: 'postId' } },
-    EditPost: { as: 'owner', params: { id: 'postId' } },
-    Metrics: { as: 'owner', params: { postId: 'postId' } },
-    Staff: { as: 'owner', params: { venueId: 'clubId' } },
-    Scanner: { as: 'owner', params: { venueId: 'clubId' } },
+    ...OWNERS_SAMPLES,
 };
 
-/** A sample's params, with each that names one of `records` replaced by its id. */
-export const paramsOf = ({ params = {} }, records) =>
-    Object.fromEntries(Object.entries(params).map(([name, value]) => [name, records[value] ?? value]));
+/** A sample's params, with each that names one of `ids` replaced by its id. */
+export const paramsOf = ({ params = {} }, ids) =>
+    Object.fromEntries(Object.entries(params).map(([name, value]) => [name, ids[value] ?? value]));
