@@ -20,6 +20,7 @@ module.exports = {
         adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GROUND },
         // Libraries and the template ask for these; the app uses none of them.
         blockedPermissions: [
+            'android.permission.ACCESS_WIFI_STATE',
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.WRITE_SETTINGS',
@@ -42,6 +43,7 @@ module.exports = {
                 motionUsagePermission: false,
             },
         ],
+        'expo-system-ui',
         ['expo-secure-store', { faceIDPermission: false }],
         [
             'react-native-maps',

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
-import fs from 'node:fs';
 import path from 'node:path';
+import { loadEnvFile } from '../server/cli/loadEnvFile.js';
 import { readConfig } from '../server/config.js';
 import { EXPO_CLI, EXPO_ENV, root } from './run.js';
 
-if (fs.existsSync('.env')) process.loadEnvFile();
+loadEnvFile('.env');
 
 const server = spawn(process.execPath, ['server/cli/index.js', 'demo', '--lan'], {
     cwd: root,
@@ -12,6 +12,8 @@ const server = spawn(process.execPath, ['server/cli/index.js', 'demo', '--lan'],
 });
 server.on('exit', (code) => process.exit(code));
 server.stdout.pipe(process.stdout);
+// Expo follows the server out, so stopping this process leaves nothing listening on the network.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill(signal));
 
 // The app asks the computer that served its bundle for the API, so the port is all that it needs to be told.
 server.stdout.on('data', function startExpoWhenReady(text) {

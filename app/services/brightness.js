@@ -3,21 +3,25 @@ import { AppState, Platform } from 'react-native';
 import { logger } from './logger';
 
 let queue = Promise.resolve();
-let before = null;
+let undo = null;
+
+// iOS changes the phone's own level. Android overrides only this window and can hand it back to the system,
+// which is as well: reading its level throws when adaptive brightness has no stored adjustment.
+async function prepareUndo() {
+    if (Platform.OS === 'android') return Brightness.restoreSystemBrightnessAsync;
+    const level = await Brightness.getBrightnessAsync();
+    return () => Brightness.setBrightnessAsync(level);
+}
 
 async function raise() {
-    before ??= await Brightness.getBrightnessAsync();
+    undo ??= await prepareUndo();
     await Brightness.setBrightnessAsync(1);
 }
 
-// Android overrides only this window, and can hand it back to the system. iOS changes the phone's own level.
 async function restore() {
-    if (before === null) return;
-    const level = before;
-    before = null;
-    await (Platform.OS === 'android'
-        ? Brightness.restoreSystemBrightnessAsync()
-        : Brightness.setBrightnessAsync(level));
+    const step = undo;
+    undo = null;
+    await step?.();
 }
 
 const inTurn = (step) => (queue = queue.then(step).catch(logger.warn));

@@ -12,7 +12,11 @@ export function watchConnection() {
         useNativeReachability: false,
     });
     const stopNetwork = NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
-    const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const appState = AppState.addEventListener('change', (state) => {
+        // iOS tells a sleeping app nothing of the network, so one that dozed off in a tunnel would stay offline.
+        if (state === 'active') NetInfo.refresh();
+        focusManager.setFocused(state === 'active');
+    });
 
     return () => {
         stopNetwork();

@@ -6,10 +6,11 @@ const FIX_TIMEOUT_MS = 10_000;
 // About ten metres: finer would only defeat the cache.
 const round = (degrees) => Number(degrees.toFixed(4));
 
-function currentFix() {
+function currentFix(ask) {
     return new Promise((resolve, reject) => {
         const timer = setTimeout(() => reject(new Error('No position in time')), FIX_TIMEOUT_MS);
-        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+        // With location switched off, Android would offer to switch it on each time that the app comes forward.
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: ask })
             .then(resolve, reject)
             .finally(() => clearTimeout(timer));
     });
@@ -24,7 +25,7 @@ export async function findPosition({ ask }) {
         if (!granted) return { status: 'denied', position: null };
 
         const { coords } =
-            (await Location.getLastKnownPositionAsync({ maxAge: 5 * MINUTE_MS })) ?? (await currentFix());
+            (await Location.getLastKnownPositionAsync({ maxAge: 5 * MINUTE_MS })) ?? (await currentFix(ask));
         return { status: 'granted', position: { lat: round(coords.latitude), lng: round(coords.longitude) } };
     } catch {
         return { status: 'unavailable', position: null };

@@ -8,7 +8,7 @@ export const hasCameraButton = Platform.OS !== 'web';
 
 /**
  * Opens the `camera` or the `library`, and resolves with `{assets, denied}`. The system's library picker needs no
- * permission, except that iOS may ask before it hands over a video.
+ * permission. Android 9 and older also ask for storage when the camera opens.
  */
 export async function pickMedia(source, { limit, videos = false }) {
     if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return DENIED;
@@ -20,6 +20,8 @@ export async function pickMedia(source, { limit, videos = false }) {
                   allowsMultipleSelection: limit > 1,
                   selectionLimit: limit,
                   orderedSelection: true,
+                  // An iPhone films in HEVC, which the server keeps as it is and many viewers cannot play.
+                  preferredAssetRepresentationMode: 'compatible',
                   quality: 0.85,
               }));
         return { denied: false, assets: assets ?? [] };

@@ -4,8 +4,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { accountKey, wipeAccountStorage } from './storage';
 
-// A ticket bought weeks ago must still open with no signal. Other stored replies only make a start quick.
-const LASTING = ['tickets', 'reservations', 'me', 'config'];
+// A ticket bought weeks ago, and the scanner's events, must still open with no signal.
+// Other stored replies only make a start quick.
+const LASTING = ['tickets', 'reservations', 'door', 'me', 'config'];
 const STORED_FOR_MS = 7 * DAY_MS;
 
 const isLasting = ({ queryKey }) => LASTING.includes(queryKey[0]);

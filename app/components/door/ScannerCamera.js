@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useState } from 'react';
@@ -12,13 +13,16 @@ import PermissionPrompt from '../PermissionPrompt';
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 export default function ScannerCamera({ onCode }) {
-    const [permission, requestPermission] = useCameraPermissions();
+    const [permission, requestPermission, readPermission] = useCameraPermissions();
     const [isReady, setReady] = useState(false);
     const isFocused = useIsFocused();
 
     useEffect(() => {
         prepareQrReader().then(() => setReady(true), logger.warn);
     }, []);
+
+    // The hook reads the permission once, and Android keeps the app running while it is granted in Settings.
+    useEffect(() => focusManager.subscribe((focused) => focused && readPermission()), [readPermission]);
 
     if (permission?.status === 'denied') {
         const message = 'The scanner needs the camera. You can still type a code below.';
