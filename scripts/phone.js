@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
+import fs from 'node:fs';
 import path from 'node:path';
 import { loadEnvFile } from '../server/cli/loadEnvFile.js';
 import { readConfig } from '../server/config.js';
 import { EXPO_CLI, EXPO_ENV, root } from './run.js';
 
-loadEnvFile('.env');
+if (fs.existsSync('.env')) loadEnvFile('.env');
 
 const server = spawn(process.execPath, ['server/cli/index.js', 'demo', '--lan'], {
     cwd: root,

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { colors, layout, sizes, space, textVariants } from '../styles';
+import { atReadersSize, colors, layout, sizes, space, textVariants } from '../styles';
+
+// Any larger, and two times no longer fit side by side.
+const MOST_TEXT_SCALE = 1.3;
 
 export default function ClockInput({ mode, label, value, onChange, min, max }) {
     // A browser reports each keystroke, so half-typed and out-of-range values stay here until they are whole.
@@ -37,5 +40,5 @@ const INPUT = {
     background: colors.clear,
     color: colors.text,
     fontFamily: 'system-ui, sans-serif',
-    fontSize: textVariants.large.fontSize,
+    fontSize: atReadersSize(textVariants.large, MOST_TEXT_SCALE).fontSize,
 };

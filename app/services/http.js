@@ -30,7 +30,7 @@ function readReply({ status, text }) {
 }
 
 async function request(method, path, options) {
-    const { send = sendJson, query, idempotencyKey, background = false } = options;
+    const { send = sendJson, query, idempotencyKey, background = false, mayRepeat = () => true } = options;
     if (!onlineManager.isOnline()) throw offlineError();
 
     const token = getToken();
@@ -48,7 +48,8 @@ async function request(method, path, options) {
     if (background || isGuestRead) return readReply(reply);
 
     const signedIn = getToken() !== null || (await promptSignIn(token ? 'signIn' : 'signUp'));
-    if (!signedIn && method !== 'GET') throw new ApiError({ code: 'dismissed', message: 'Sign in first.' }, 401);
+    if (method !== 'GET' && !(signedIn && mayRepeat()))
+        throw new ApiError({ code: 'dismissed', message: 'Sign in first.' }, 401);
     return request(method, path, { ...options, background: true });
 }
 
@@ -56,7 +57,8 @@ const withBody = (method) => (path, body, options) => request(method, path, { ..
 
 /**
  * Options: `signal`, `query`, `idempotencyKey`, and `background` for a call that must never open sign-in.
- * Otherwise a 401 opens sign-in, and the call is repeated once afterwards.
+ * Otherwise a 401 opens sign-in, and the call is repeated once afterwards, unless it is a write and
+ * `mayRepeat()` then says no: somebody else may have signed in.
  */
 export const http = {
     get: (path, query, options) => request('GET', path, { ...options, query }),
