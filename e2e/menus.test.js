@@ -42,7 +42,7 @@ test('an owner checks an import, reassigns a column and confirms', async () => {
     await seeNo(page, /Row 5/);
     await see(page, '€7.00');
     await press(page, 'Import 3 items', 'Save menu');
-    await button(page, 'Edit Cochinillo').waitFor();
+    await button(page, /^Cochinillo/).waitFor();
     assert.equal((await saved())[0].sections[1].items[0].prices[0].priceMinor, 9500);
 });
 
@@ -78,7 +78,7 @@ test('an owner writes, reorders and deletes by hand', async () => {
         ['Rioja', ['sulphites'], false],
     ]);
 
-    await press(page, 'Done', 'Edit Vermut');
+    await press(page, 'Done', /^Vermut/);
     await fill(page, { Name: 'Never mind' });
     await press(page, 'Delete item', 'Delete', 'Rename or delete this menu', 'Delete menu', 'Delete');
     await see(page, 'No menus yet');

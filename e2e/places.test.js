@@ -40,7 +40,7 @@ test('an owner sets hours and imports a menu, a visitor reads them and writes a 
     await press(owner, 'Choose a file');
     await (await chooser).setFiles({ name: 'menu.csv', mimeType: 'text/csv', buffer: Buffer.from(MENU) });
     await press(owner, 'Import 2 items', 'Save menu');
-    await button(owner, 'Edit Cocido').waitFor();
+    await button(owner, /^Cocido/).waitFor();
 
     const [{ id }] = (await olga.get('/me')).venues;
     const visitor = await world.open({ as: vera, path: `/app/place/${id}` });

@@ -44,9 +44,11 @@ export default function DayBookScreen({ navigation, route }) {
                 date !== book.today && <Button title="Today" variant="link" onPress={() => showDay(book.today)} />
             }
             footer={
-                <ActionBar>
-                    <Button title="Add a booking" icon={Plus} disabled={!book} onPress={() => setAdding(true)} />
-                </ActionBar>
+                book && (
+                    <ActionBar>
+                        <Button title="Add a booking" icon={Plus} onPress={() => setAdding(true)} />
+                    </ActionBar>
+                )
             }
         >
             {date && (
@@ -60,7 +62,7 @@ export default function DayBookScreen({ navigation, route }) {
             <QueryState query={query}>{() => <DayList book={book} onOpen={setOpenId} />}</QueryState>
             {opened && <GuestSheet reservation={opened} book={book} onClose={() => setOpenId(null)} />}
             {isAdding && book && (
-                <Sheet title="Phone or walk-in booking" onClose={() => setAdding(false)}>
+                <Sheet title="Phone or walk-in" onClose={() => setAdding(false)}>
                     <VenueBookingForm book={book} loadedAt={query.dataUpdatedAt} onAdded={handleAdded} />
                 </Sheet>
             )}

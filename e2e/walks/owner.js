@@ -54,7 +54,7 @@ async function furnish(page, { city, snap }) {
     await see(page, /^3 items found/);
     await snap(page, 'import');
     await press(page, 'Import 3 items', 'Save menu');
-    await button(page, 'Edit Gazpacho').waitFor();
+    await button(page, /^Gazpacho €6.50/).waitFor();
     await snap(page, 'menu');
 
     await press(page, 'Back', 'Back', /^Booking settings/, 'Add tables', 'Increase How many', 'Increase How many');

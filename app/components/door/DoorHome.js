@@ -22,7 +22,7 @@ function NextEvent({ event }) {
     // Fetched ahead, because the door itself may have no signal.
     useDoorList(event.id);
     return (
-        <Text color="onChip" center>
+        <Text color="onChip" center numberOfLines={2}>
             {joinFacts(event.title, formatDateTime(event.startsLocal))}
         </Text>
     );

@@ -3,6 +3,7 @@ import { WEEKDAY_NAMES, WEEKDAYS } from '@city-plans/rules/hours/wallClock.js';
 import Form from '../Form';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
+import SheetFooter from '../SheetFooter';
 import SubmitButton from '../SubmitButton';
 import OpeningsField, { FIRST_OPENING } from './OpeningsField';
 import WeekdaysField from './WeekdaysField';
@@ -25,7 +26,9 @@ export default function DaySheet({ hours, day, onChange, onClose }) {
                     <>
                         <FormField name="pairs" as={OpeningsField} error={errors.pairs} />
                         <FormField name="days" as={WeekdaysField} label="Use these hours on" />
-                        <SubmitButton title="Done" />
+                        <SheetFooter>
+                            <SubmitButton title="Done" />
+                        </SheetFooter>
                     </>
                 )}
             </Form>

@@ -7,6 +7,7 @@ import DateField from '../DateField';
 import Form from '../Form';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
+import SheetFooter from '../SheetFooter';
 import SubmitButton from '../SubmitButton';
 import OpeningsField from './OpeningsField';
 
@@ -51,7 +52,9 @@ export default function ExceptionSheet({ venue, exception, onClose }) {
                             </>
                         )}
                         <FormField name="note" label="Note for guests (optional)" maxLength={MAX_NOTE_LENGTH} last />
-                        <SubmitButton title="Save" />
+                        <SheetFooter>
+                            <SubmitButton title="Save" />
+                        </SheetFooter>
                     </>
                 )}
             </Form>

@@ -5,6 +5,7 @@ import { useField } from 'formik';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { colors, layout, sizes, space } from '../../styles';
 import { formatTime } from '../../utils/time';
 import FieldFrame from '../FieldFrame';
@@ -41,19 +42,22 @@ export default function WeekField({ name, label }) {
 }
 
 function DayRow({ name, pairs, error, divider, onPress }) {
+    const isLarge = useIsLargeText();
     const times = pairs ? describeOpenings(openingsFromPairs(pairs), formatTime) : ['Not set'];
     return (
         <Tappable onPress={onPress} style={[styles.day, divider && layout.divider]}>
             <View style={layout.row}>
-                <Text bold style={styles.name}>
-                    {name}
-                </Text>
-                <View style={styles.times}>
-                    {times.map((time) => (
-                        <Text key={time} color={pairs?.length > 0 ? 'text' : 'secondary'}>
-                            {time}
-                        </Text>
-                    ))}
+                <View style={[layout.fill, !isLarge && layout.row]}>
+                    <Text bold style={styles.name}>
+                        {name}
+                    </Text>
+                    <View style={[styles.times, !isLarge && styles.beside]}>
+                        {times.map((time) => (
+                            <Text key={time} color={pairs?.length > 0 ? 'text' : 'secondary'}>
+                                {time}
+                            </Text>
+                        ))}
+                    </View>
                 </View>
                 <ChevronRight size={18} color={colors.secondary} />
             </View>
@@ -70,5 +74,6 @@ const styles = StyleSheet.create({
     week: { paddingHorizontal: space.lg, gap: 0 },
     day: { minHeight: sizes.touch, justifyContent: 'center', paddingVertical: space.md, gap: space.xs },
     name: { minWidth: 84 },
-    times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
+    times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+    beside: { flex: 1, justifyContent: 'flex-end' },
 });

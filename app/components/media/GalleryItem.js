@@ -31,6 +31,7 @@ export default function GalleryItem({ item, index, isCover, isLast, onOpen, onMo
                             title="Make cover"
                             label={`Make cover: ${name}`}
                             onPress={() => onMove(0)}
+                            style={layout.shrink}
                         />
                     )}
                 </View>

@@ -9,6 +9,7 @@ import DateField from '../DateField';
 import Form from '../Form';
 import FormField from '../FormField';
 import Stepper from '../Stepper';
+import SheetFooter from '../SheetFooter';
 import SubmitButton from '../SubmitButton';
 import SwitchRow from '../SwitchRow';
 import TimeField from '../TimeField';
@@ -53,7 +54,9 @@ export default function VenueBookingForm({ book, loadedAt, onAdded }) {
                     hint="The smallest that is free. Switch off for the bar or an extra table."
                 />
             )}
-            <SubmitButton title="Add to the book" />
+            <SheetFooter>
+                <SubmitButton title="Add to the book" />
+            </SheetFooter>
         </Form>
     );
 }
@@ -61,5 +64,5 @@ export default function VenueBookingForm({ book, loadedAt, onAdded }) {
 const styles = StyleSheet.create({
     when: { alignItems: 'flex-start' },
     date: { flexGrow: 1, flexBasis: 148 },
-    time: { flexGrow: 1, flexBasis: 128 },
+    time: { flexGrow: 1, flexBasis: 136 },
 });

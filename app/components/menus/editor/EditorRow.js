@@ -79,7 +79,6 @@ function ItemRow({ row: { section, item, index }, menu, editing, isOrdering, onE
     return (
         <ListRow
             title={name}
-            label={`Edit ${name}`}
             color={soldOut ? 'secondary' : undefined}
             subtitle={joinFacts(price, item.allergens === null && 'Allergens not set')}
             right={controls}

@@ -3,6 +3,7 @@ import { useField } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../../hooks/useTextScale';
 import { layout, space } from '../../../styles';
 import Button from '../../Button';
 import FormField from '../../FormField';
@@ -13,23 +14,25 @@ export const BLANK_PRICE = { label: '', price: '' };
 /** The form's `prices`, each `{label, price}` as typed. */
 export default function PricesField({ currency }) {
     const [{ value: prices }, , { setValue }] = useField('prices');
+    const isLarge = useIsLargeText();
+    const fieldStyle = !isLarge && layout.fill;
     const isSeveral = prices.length > 1;
 
     return (
         <View style={layout.stack}>
             {prices.map((_, index) => (
-                <View key={index} style={styles.row}>
+                <View key={index} style={isLarge ? layout.stack : styles.row}>
                     <FormField
                         name={`prices.${index}.price`}
                         label={isSeveral ? `Price ${index + 1}` : `Price (${currency})`}
                         inputMode="decimal"
-                        style={layout.fill}
+                        style={fieldStyle}
                     />
                     <FormField
                         name={`prices.${index}.label`}
                         label={isSeveral ? `Size ${index + 1}` : 'Size'}
                         placeholder={isSeveral ? 'Glass, large…' : 'Optional'}
-                        style={layout.fill}
+                        style={fieldStyle}
                     />
                     {isSeveral && (
                         <IconButton
@@ -38,7 +41,7 @@ export default function PricesField({ currency }) {
                             variant="plain"
                             color="secondary"
                             onPress={() => setValue(prices.filter((__, other) => other !== index))}
-                            style={styles.remove}
+                            style={!isLarge && styles.remove}
                         />
                     )}
                 </View>
