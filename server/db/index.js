@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import { SetupError } from '../errors.js';
 import { migrate } from './migrate.js';
+import { SnakeCaseNames } from './rows.js';
 
 function makeDataFolder(dataDir) {
     try {
@@ -30,7 +31,7 @@ export async function openDatabase(config, { schemaVersion } = {}) {
 
     const db = new Kysely({
         dialect: new PostgresDialect({ pool: engine.pool }),
-        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+        plugins: [new SnakeCaseNames()],
     });
     async function close() {
         await db.destroy();

@@ -1,12 +1,7 @@
 import pg from 'pg';
+import { RecordQuery } from './rows.js';
 
-const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const MAX_PREPARED_STATEMENTS = 600;
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, Number);
-types.setTypeParser(DATE, String);
 
 const statementNames = new Map();
 
@@ -24,13 +19,21 @@ function statementName(text) {
 /** Prepares each statement once a connection. Parsing and planning cost more than most of our queries do. */
 class PreparingClient extends pg.Client {
     query(text, values) {
-        return super.query(values?.length ? { name: statementName(text), text, values } : text);
+        return new Promise((resolve, reject) => {
+            const query = new RecordQuery(text, values, (error, result) =>
+                error
+                    ? reject(error)
+                    : resolve({ command: result.command, rowCount: result.rowCount, rows: query.records }),
+            );
+            if (values?.length) query.name = statementName(text);
+            super.query(query);
+        });
     }
 }
 
 /** The one driver set-up, for both PostgreSQL and the embedded database. */
 export function createPool(options) {
-    const pool = new pg.Pool({ Client: PreparingClient, types, idleTimeoutMillis: 0, ...options });
+    const pool = new pg.Pool({ Client: PreparingClient, idleTimeoutMillis: 0, ...options });
     // A dropped connection fails the query that is using it; left unheard, the event would end the process too.
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', () => {}));

@@ -1,4 +1,5 @@
 import { isId } from '@city-plans/rules/fields.js';
+import { findRow } from '../db/findRow.js';
 import { forbidden, invalid, notFound } from '../errors.js';
 
 /*
@@ -18,12 +19,10 @@ export const ownerOf = (table, idAt) => ({ who: ['owner'], table, idAt });
 /** That venue's owner and its door staff. */
 export const doorOf = (table, idAt) => ({ who: ['owner', 'staff'], table, idAt });
 
-/** The person whose id is in the record's `column`. */
-export const authorOf = (table, idAt, column = 'userId') => ({ who: ['author'], table, idAt, column });
+/** The person whose id is in the record's `column`. With `read(ctx, id)`, the handler gets its result and no venue. */
+export const authorOf = (table, idAt, column = 'userId', read) => ({ who: ['author'], table, idAt, column, read });
 
 export const authorOrOwnerOf = (...where) => ({ ...authorOf(...where), who: ['author', 'owner'] });
-
-const findRow = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
 const ROLES = {
     anyone: () => true,
@@ -39,10 +38,12 @@ const ROLES = {
             .executeTakeFirst(),
 };
 
-async function loadRecord(db, { table, idAt }, request) {
+async function loadRecord(ctx, { table, idAt, read }, request) {
+    const { db } = ctx;
     const [part, name] = idAt.split('.');
     const id = request[part]?.[name];
     if (!isId(id) && part !== 'params') throw invalid(name, `${name} is missing or not a valid id.`);
+    if (read && isId(id)) return { record: await read(ctx, id) };
     const record = isId(id) && (await findRow(db, table, id));
     if (!record) throw notFound('item');
     const venue = table === 'venues' ? record : record.venueId && (await findRow(db, 'venues', record.venueId));
@@ -50,10 +51,10 @@ async function loadRecord(db, { table, idAt }, request) {
 }
 
 /** Refuses a caller whom the rule does not admit. Gives `{record, venue}` for a rule about a record. */
-export async function enforceAccess({ db }, rule, request) {
-    const found = rule.table ? await loadRecord(db, rule, request) : {};
+export async function enforceAccess(ctx, rule, request) {
+    const found = rule.table ? await loadRecord(ctx, rule, request) : {};
     for (const role of rule.who) {
-        if (await ROLES[role]({ db, rule, user: request.user, ...found })) return found;
+        if (await ROLES[role]({ db: ctx.db, rule, user: request.user, ...found })) return found;
     }
     throw forbidden();
 }

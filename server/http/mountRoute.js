@@ -22,9 +22,11 @@ function readInput(route, request) {
  * Serves one entry of a feature's routes.js:
  *   method, url, summary
  *   access               a rule from access.js
+ *   impersonal           true when everyone gets the same reply, so that no session is looked up
  *   params, query, body  yup schemas. Path parameters named `id` or `…Id` are checked without one.
  *   upload               true when the body is multipart; the handler reads it from `request`
- *   returns              the reply's shape, or a content type for a file; with neither, the reply is 204
+ *   returns              the reply's shape, or a content type for a file; with neither, the reply is 204.
+ *                        A handler that gives a string has written the JSON of that shape itself.
  *   idempotent           true to run the handler in one transaction, once per Idempotency-Key;
  *                        'byHandler' when the handler honours the key itself
  *   bodyLimit, maxValues to raise the limits on a JSON body
@@ -36,7 +38,7 @@ export function mountRoute(app, services, route) {
 
     // Before the body is read, so that a stranger cannot make us parse one.
     async function identify(request) {
-        const token = bearerToken(request);
+        const token = !route.impersonal && bearerToken(request);
         request.user = token ? await findSession(beginOperation(services), token) : null;
         if (!request.user && access !== anyone) throw signInRequired();
     }
@@ -57,6 +59,7 @@ export function mountRoute(app, services, route) {
         const answer = await (key ? answerOnce(ctx, request, key, work) : work(ctx));
         if (!returns) return reply.code(204).send();
         if (typeof returns === 'string' && answer !== reply) reply.type(returns);
+        else if (typeof answer === 'string') reply.type('application/json');
         return answer;
     }
 

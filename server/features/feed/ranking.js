@@ -98,7 +98,8 @@ export function rankForNewcomer(feed) {
         where (-score, chord, venue_id, id) > ${positionsOf(after).card}
         order by ${ORDER} limit ${unseen(size, 'int')}`;
     const lastOf = (page) => sql`(select * from ${page} order by ${ORDER} offset ${unseen(size - 1, 'int')}) last`;
-    const withNewer = (since, most) => sql`
+    const postChord = chordFrom(origin, sql`venue_position`);
+    const withNewer = (since, most, couldRank = sql`true`) => sql`
         select kind, id, venue_id, category, chord, added_at from near_page
         union all
         select * from (
@@ -106,11 +107,13 @@ export function rankForNewcomer(feed) {
                 where ${isLiveIn(city)} and created_at > ${since} order by created_at desc limit ${most})
             union all
             select posts.kind, posts.id, venues.id, venues.category, ${chord}, posts.published_at
-            from (select * from posts where ${postIsLive(now)} and published_at > ${since}
+            from (select kind, id, venue_id, published_at from posts
+                where ${postIsLive(now)} and published_at > ${since} and ${couldRank}
                 order by published_at desc limit ${most}) posts
             join lateral (select * from venues where id = posts.venue_id offset 0) venues on ${isLiveIn(city)}
         ) newer
         where chord > (select chord from edge)`;
+    const reachesBar = sql`${score(postChord, sql`published_at`)} >= coalesce((select score from high_bar), 0)`;
     return sql`
         with nearest as (
             ${nearestVenues(feed, isLiveIn(city), score(chord, sql`created_at`), size + 1)}
@@ -124,11 +127,11 @@ export function rankForNewcomer(feed) {
             ${best(withNewer(sql`(select added_at from low_bar)`, NEWEST_SAMPLE))}
         ), high_bar as (
             -- The age at which a card just past the edge would match the trial page's last; a second allows for rounding.
-            select greatest(low_bar.added_at, ${freshSince} + make_interval(
+            select last.score, greatest(low_bar.added_at, ${freshSince} + make_interval(
                 secs => (last.score - 0.7 * ${proximity(sql`edge.chord`)}) / 0.3 * ${FRESH_SECONDS} - 1
             )) as added_at
             from low_bar, edge, ${lastOf(sql`trial_page`)}
         )
-        select *, score as base from (${best(withNewer(sql`(select added_at from high_bar)`, sql`all`))}) page
+        select *, score as base from (${best(withNewer(sql`(select added_at from high_bar)`, sql`all`, reachesBar))}) page
         order by ${ORDER}`;
 }

@@ -24,6 +24,7 @@ export default [
         url: '/venues/markers',
         summary: "A viewport's places as pins (`count` 1, with the place's id) and clusters (with their `bbox`)",
         access: anyone,
+        impersonal: true,
         query: markersQuery,
         returns: object({ items: array(marker), total: integer }),
         handler: (ctx, { query }) => markersIn(ctx, query),
@@ -33,6 +34,7 @@ export default [
         url: '/geocode',
         summary: 'Positions of the areas and the addresses of places that match a text',
         access: anyone,
+        impersonal: true,
         query: geocodeQuery,
         returns: page(object({ kind: string, label: string, city: string, area: string, lat: number, lng: number })),
         handler: async (ctx, { query }) => wholeList(await geocode(ctx, query)),
@@ -42,6 +44,7 @@ export default [
         url: '/directions',
         summary: 'Straight-line distance and heading from a position to a place, with an estimated walk',
         access: anyone,
+        impersonal: true,
         query: directionsQuery,
         returns: object({
             distanceKm: number,

@@ -1,6 +1,7 @@
 import { isId } from '@city-plans/rules/fields.js';
 import { STARS } from '@city-plans/rules/reviews/schemas.js';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { decodeCursor, encodeCursor } from '../../db/paging.js';
 import { amongIds } from '../../db/sql.js';
 import { personJson } from '../people/person.js';
@@ -24,10 +25,10 @@ const isPosition = ([tier, rank, createdAt, id]) =>
 
 const allOf = (conditions) => sql.join(conditions.filter(Boolean), sql` and `);
 
-/** Reads the reviews that the query `picked` gives, with all that a card shows. */
-async function describe({ db, now }, viewerId, picked) {
+/** The reviews that the query `picked` gives, with all that a card shows. */
+function describe(picked, viewerId, now) {
     const isHelpful = sql`exists (select from helpful_marks where user_id = ${viewerId} and review_id = picked.id)`;
-    const { rows } = await sql`
+    return sql`
         select picked.*, ${personJson} as author, ${viewerId ? isHelpful : sql`false`} as is_helpful,
             exists (
                 select from reservations
@@ -36,62 +37,73 @@ async function describe({ db, now }, viewerId, picked) {
                 select from tickets where buyer_id = picked.user_id and venue_id = picked.venue_id and status = 'used'
             ) as is_verified
         from (${picked}) picked left join users on users.id = picked.user_id
-        order by tier desc, rank desc, picked.created_at desc, picked.id desc`.execute(db);
-    return rows.map((row) => ({
-        ...row,
+        order by tier desc, rank desc, picked.created_at desc, picked.id desc`;
+}
+
+const toReview = (row) =>
+    Object.assign(row, {
         isMine: row.tier === TIERS.own,
         isFromFriend: row.tier === TIERS.friend,
         reply: row.replyText && { text: row.replyText, createdAt: row.repliedAt },
-    }));
-}
+    });
 
 const tierOf = (viewerId) => sql`case
     when reviews.user_id = ${viewerId} then ${sql.lit(TIERS.own)}
     when ${isFriend(viewerId, 'reviews.userId')} then ${sql.lit(TIERS.friend)}
     else ${sql.lit(TIERS.other)} end`;
 
-export async function selectReview(ctx, viewerId, id) {
+export async function selectReview({ db, now }, viewerId, id) {
     const picked = sql`select *, ${tierOf(viewerId)} as tier, 0 as rank from reviews where id = ${id}`;
-    const [review] = await describe(ctx, viewerId, picked);
-    return review;
+    const { rows } = await describe(picked, viewerId, now).execute(db);
+    return rows.map(toReview)[0];
 }
 
-/**
- * One page of a venue's reviews, in one query. The viewer's circle is looked up person by person and everyone else
- * is read in index order, so the cost does not grow with the number of reviews.
- */
-export async function selectReviews(ctx, venue, viewerId, { sort, stars, unanswered, limit, cursor }) {
+const findPage = compiledOnce((_db, given, { sort, byStars, unanswered, viewer, fromTier }) => {
+    const viewerId = viewer === 'guest' ? null : given.viewerId;
     const rank = RANKS[sort];
-    const position = cursor && decodeCursor(cursor, isPosition);
-    const [fromTier, fromRank, fromCreatedAt, fromId] = position || [];
     const keys = sql`${rank}, reviews.created_at, reviews.id`;
-    const from = sql`${fromRank}::int, ${fromCreatedAt}::timestamptz, ${fromId}::uuid`;
+    const from = sql`${given.fromRank}::int, ${given.fromCreatedAt}::timestamptz, ${given.fromId}::uuid`;
     const wanted = [
-        sql`reviews.venue_id = ${venue.id}`,
-        stars && sql`reviews.stars = ${stars}`,
+        sql`reviews.venue_id = ${given.venueId}`,
+        byStars && sql`reviews.stars = ${given.stars}`,
         unanswered && sql`reviews.reply_text is null`,
     ];
-    const top = sql`order by tier desc, rank desc, created_at desc, id desc limit ${limit + 1}`;
+    const top = sql`order by tier desc, rank desc, created_at desc, id desc limit ${given.size}`;
 
     const isOutsideCircle = viewerId && sql`coalesce(reviews.user_id not in ${circleOf(viewerId)}, true)`;
     // An owner must be able to read and answer every review that the public sees.
-    const isShown = viewerId && viewerId !== venue.ownerId && isNotBlocked(viewerId, 'reviews.userId');
+    const isShown = viewer === 'member' && isNotBlocked(viewerId, 'reviews.userId');
     const isPastCursor = fromTier === TIERS.other && sql`(${keys}) < (${from})`;
     const others = sql`
         select *, ${sql.lit(TIERS.other)} as tier, ${rank} as rank from reviews
         where ${allOf([...wanted, isOutsideCircle, isShown, isPastCursor])} ${top}`;
 
     const circleTier = sql`case when circle.id = ${viewerId} then ${sql.lit(TIERS.own)} else ${sql.lit(TIERS.friend)} end`;
+    const isLater = fromTier !== undefined && sql`(${circleTier}, ${keys}) < (${fromTier}::int, ${from})`;
     const withCircle = sql`
         select reviews.*, ${circleTier} as tier, ${rank} as rank
-        from ${circleOf(viewerId)} circle join reviews on reviews.user_id = circle.id
-        where ${allOf([...wanted, position && sql`(${circleTier}, ${keys}) < (${fromTier}::int, ${from})`])}
+        from ${circleOf(viewerId)} circle,
+            lateral (select * from reviews where user_id = circle.id and venue_id = ${given.venueId} offset 0) reviews
+        where ${allOf([...wanted, isLater])}
         union all (${others}) ${top}`;
+    return describe(viewerId ? withCircle : others, viewerId, given.now);
+});
 
-    const rows = await describe(ctx, viewerId, viewerId ? withCircle : others);
+/**
+ * One page of a venue's reviews, in one query. The viewer's circle is looked up person by person and everyone else
+ * is read in index order, so the cost does not grow with the number of reviews.
+ */
+export async function selectReviews({ db, now }, venue, viewerId, { sort, stars, unanswered, limit, cursor }) {
+    const [fromTier, fromRank, fromCreatedAt, fromId] = cursor ? decodeCursor(cursor, isPosition) : [];
+    const signedInAs = viewerId === venue.ownerId ? 'owner' : 'member';
+    const rows = await findPage(
+        db,
+        { now, venueId: venue.id, viewerId, stars, size: limit + 1, fromRank, fromCreatedAt, fromId },
+        { sort, byStars: Boolean(stars), unanswered, viewer: viewerId ? signedInAs : 'guest', fromTier },
+    );
     const last = rows.length > limit && rows[limit - 1];
     return {
-        items: rows.slice(0, limit),
+        items: rows.slice(0, limit).map(toReview),
         nextCursor: last ? encodeCursor([last.tier, last.rank, last.createdAt, last.id]) : null,
     };
 }

@@ -33,7 +33,11 @@ export async function searchEvents(ctx, query) {
             query.q && isNamed(query.q),
         ]),
     );
-    const order = [...(query.sort === 'nearest' ? [chordFrom(origin)] : []), 'posts.startsAt', 'posts.id'];
+    const order = [
+        ...(query.sort === 'nearest' ? [chordFrom(origin, sql`posts.venue_position`)] : []),
+        'posts.startsAt',
+        'posts.id',
+    ];
     const { items, nextCursor } = await selectPage(events, query, order, 'asc');
     return { items: items.map((row) => toPostCard(row, ctx.now, origin)), nextCursor };
 }

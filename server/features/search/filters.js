@@ -15,6 +15,27 @@ export const isInCategory = (category) => sql`venues.category = ${sql.lit(catego
 
 const couldBeOpenAt = (local) => sql`venues.open_minutes @> ${weekMinuteOf(local)}::int`;
 
+/** The filters that choose an index to walk. */
+const routeFilters = (query, city) => [
+    sql`venues.status = 'live'`,
+    city && sql`venues.city = ${city.id}`,
+    query.category && isInCategory(query.category),
+    query.area && sql`venues.area = ${query.area}`,
+    query.wheelchair && sql`venues.wheelchair = 'yes'`,
+    query.outdoorSeating && sql`venues.outdoor_seating`,
+];
+
+const regionFilters = ({ bbox, maxKm }, origin) => [
+    bbox && withinBox(parseBbox(bbox)),
+    maxKm && withinKm(origin, maxKm),
+];
+
+/** The part of `venueFilters` that shortens a walk in the list's order, since the index passes over the rest. */
+export function walkFilters(query) {
+    const { city, origin } = locate(query);
+    return allOf([...routeFilters(query, city), ...(query.sort === 'rating' ? [] : regionFilters(query, origin))]);
+}
+
 /**
  * The SQL condition on `venues` for a query's filters (`venueFilterFields`), apart from `q`.
  * For `openNow` and `openAt` it only rules out the usual closed hours; `isOpenAsAsked` has the last word.
@@ -23,20 +44,14 @@ export function venueFilters(query, now) {
     const { city, origin } = locate(query);
     if (query.maxKm && !origin) throw invalid('maxKm', 'To filter by distance, give a city, or lat and lng.');
     return allOf([
-        sql`venues.status = 'live'`,
-        city && sql`venues.city = ${city.id}`,
-        query.category && isInCategory(query.category),
-        query.area && sql`venues.area = ${query.area}`,
-        query.bbox && withinBox(parseBbox(query.bbox)),
-        query.maxKm && withinKm(origin, query.maxKm),
+        ...routeFilters(query, city),
+        ...regionFilters(query, origin),
         query.openNow && (city ? couldBeOpenAt(toLocal(now, city.zone)) : sql`not isempty(venues.open_minutes)`),
         query.openAt && couldBeOpenAt(query.openAt),
         query.price && sql`venues.price_level = any(${query.price.split(',')}::smallint[])`,
         query.minRating &&
             sql`venues.rating_count > 0 and venues.rating_sum::float8 / nullif(venues.rating_count, 0) >= ${query.minRating}`,
         query.diet && sql`(venues.diets || venues.menu_diets) @> ${[query.diet]}::text[]`,
-        query.wheelchair && sql`venues.wheelchair = 'yes'`,
-        query.outdoorSeating && sql`venues.outdoor_seating`,
     ]);
 }
 

@@ -26,8 +26,8 @@ export const wordsOf = (text) =>
  * Each condition is a function of `value`, which puts a text into the SQL. Shown, the planner can weigh how common
  * the text is. Hidden in a subquery, one plan on the text indexes serves every search and is made only once.
  */
-const shown = (text) => sql`${text}::text`;
-const hidden = (text) => unseen(text, 'text');
+const shown = (text, type = 'text') => sql`${text}::${sql.raw(type)}`;
+const hidden = (text, type = 'text') => unseen(text, type);
 
 const wordStarts = (words) => words.map((word) => `% ${word}%`);
 
@@ -48,8 +48,8 @@ const canBePart = (word) => word.length > 2 || /[^ -\u052f]/.test(word);
 
 const matcher = (kind, condition) => ({
     kind,
-    isIndexed: true,
     where: condition(shown),
+    indexed: condition(shown),
     hits: sql`select id from venues where ${condition(hidden)}`,
 });
 
@@ -59,14 +59,12 @@ function nameMatchers(letters, words, isRanked) {
     const isExact = (value) => sql`${LETTERS} = ${value(letters)}`;
     const isPrefix = (value) =>
         sql`${LETTERS} ~>=~ ${value(letters)} and ${LETTERS} ~<~ ${value(`${letters}\u{10ffff}`)}`;
-    const hasWords = (value) => sql`${startsWords(NAME_AND_CUISINES, words, value)} and ${nameHasWords(words)}`;
     const hasRun = (value) => sql`${LETTERS} like ${value(`%${letters}%`)}`;
-    const hasParts = (value) =>
-        sql`${likeAll(
-            LETTERS,
-            parts.map((part) => `%${part}%`),
-            value,
-        )} and ${nameHasWords(initials)}`;
+    const partPatterns = parts.map((part) => `%${part}%`);
+    const hasParts = (value) => sql`${likeAll(LETTERS, partPatterns, value)} and ${nameHasWords(initials)}`;
+    // The index of words has the cuisines in it, so it would offer every Spanish place for the name "Spanish".
+    const narrowed = parts.length > 0 ? hasParts : (value) => startsWords(NAME_AND_CUISINES, words, value);
+    const hasWords = (value) => sql`${narrowed(value)} and ${nameHasWords(words)}`;
 
     const loose = [canBePart(letters) && hasRun, words.length > 1 && parts.length > 0 && hasParts].filter(Boolean);
     // The loose conditions then cover the close ones, which matter only for the order.
@@ -81,17 +79,38 @@ function cuisineMatcher(words) {
     return matcher('cuisine', (value) => sql`${startsWords(NAME_AND_CUISINES, wanted, value)} and ${namesCuisine}`);
 }
 
-/** Matches a venue through its rows in another table. `text` is the title to show. */
-function ownedMatcher(kind, table, title, condition) {
-    const rows = sql`from ${table} where ${table}.venue_id = venues.id and ${condition(shown)}`;
+/** Matches a venue through its rows in another table. `test` tries one row, `lookUp` finds them all by an index. */
+function ownedMatcher(kind, table, title, test, lookUp) {
+    const rows = sql`from ${table} where ${table}.venue_id = venues.id and ${test}`;
+    const owners = (value) => sql`select venue_id as id from ${table} where ${lookUp(value)}`;
     return {
         kind,
-        where: sql`exists (select ${rows})`,
-        // Beside other conditions, the planner would list every matching row before it looked at one venue.
-        whereAmongOthers: sql`exists (select ${rows} offset 0)`,
-        hits: sql`select venue_id as id from ${table} where ${condition(hidden)}`,
+        // Without the offset, the planner would list every matching row before it looked at one venue.
+        where: sql`exists (select ${rows} offset 0)`,
+        indexed: sql`venues.id in (${owners(shown)})`,
+        hits: owners(hidden),
         text: sql`(select ${title} ${rows} order by length(${title}), ${title} limit 1)`,
     };
+}
+
+function dishMatcher(words) {
+    const test = sql`' ' || menu_items.search_text like all(${wordStarts(words)}::text[])`;
+    const prefixes = words.map((word) => `'${word}':*`).join(' & ');
+    const lookUp = (value) => sql`words_of(menu_items.search_text) @@ ${value(prefixes, 'tsquery')}`;
+    return ownedMatcher('dish', sql`menu_items`, sql`menu_items.name`, test, lookUp);
+}
+
+function eventMatcher(words, now) {
+    const isOn = sql`posts.kind = 'event' and ${postIsLive(now)}`;
+    const title = sql`(' ' || posts.search_title)`;
+    const test = sql`${isOn} and ${title} like all(${wordStarts(words)}::text[])`;
+    return ownedMatcher(
+        'event',
+        sql`posts`,
+        sql`posts.title`,
+        test,
+        (value) => sql`${isOn} and ${startsWords(title, words, value)}`,
+    );
 }
 
 /** The index narrows by the `stems`' keys, and `isNear` has the last word. */
@@ -99,7 +118,8 @@ function typoMatcher(letters, stems, isNear) {
     // Most venues that the index offers are spelt right, and have matched already. This is quicker to rule out.
     const where = sql`${LETTERS} not like ${hidden(`%${letters}%`)} and ${isNear}`;
     const keys = stems.map((stem) => sql`typo_keys(venues.search_name) && (select less_one_letter(${stem}))`);
-    return { kind: 'typo', where, hits: sql`select id from venues where ${allOf([...keys, where])}` };
+    const indexed = allOf([...keys, where]);
+    return { kind: 'typo', where, indexed, hits: sql`select id from venues where ${indexed}` };
 }
 
 function typoMatchers(letters, words) {
@@ -128,22 +148,19 @@ function typoMatchers(letters, words) {
 }
 
 /**
- * The ways in which a venue can match a search, best first. Each has a `kind`, a condition on `venues` (`where`),
- * and a query that finds the same venues through an index (`hits`). `isIndexed` says that `where` can use one too.
+ * The ways in which a venue can match a search, best first. Each has a `kind` and says which venues in three forms:
+ * `where`, a condition that is quick to try on one venue; `indexed`, one that an index can answer; and `hits`, a query.
  */
 export function matchersFor({ q, sort }, now) {
     const words = wordsOf(q);
     if (words.length === 0) return [matcher('name', (value) => sql`strpos(venues.name, ${value(q)}) > 0`)];
 
     const letters = foldText(q).replaceAll(' ', '');
-    const isDish = (value) => startsWords(sql`(' ' || menu_items.search_text)`, words, value);
-    const isEvent = (value) =>
-        sql`posts.kind = 'event' and ${postIsLive(now)} and ${startsWords(sql`(' ' || posts.search_title)`, words, value)}`;
     return [
         ...nameMatchers(letters, words, sort === 'best'),
         cuisineMatcher(words),
-        ownedMatcher('dish', sql`menu_items`, sql`menu_items.name`, isDish),
-        ownedMatcher('event', sql`posts`, sql`posts.title`, isEvent),
+        dishMatcher(words),
+        eventMatcher(words, now),
         ...typoMatchers(letters, words),
     ];
 }

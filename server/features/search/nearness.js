@@ -1,22 +1,32 @@
 import { findCity, nearestCity } from '@city-plans/rules/cities/index.js';
 import { distanceKm, EARTH_RADIUS_KM } from '@city-plans/rules/geo.js';
+import { parseBbox } from '@city-plans/rules/search/schemas.js';
 import { sql } from 'kysely';
 
 const DIAMETER_KM = 2 * EARTH_RADIUS_KM;
 const ROUNDING_KM = 0.001;
 
-/** The city that a query is about and the point to measure from: the viewer's position, else the city's centre. */
+const middleOf = ({ west, south, east, north }) => ({
+    lat: (south + north) / 2,
+    lng: (west + east) / 2 + (west > east ? 180 : 0),
+});
+
+/**
+ * The city that a query is about; the `origin` to measure from, which is the viewer's position or else the city's
+ * centre; and the `centre` to list outwards from, which is that or else the middle of its box.
+ */
 export function locate({ city: cityId, lat, lng, bbox }) {
     const position = lat === undefined ? null : { lat, lng };
     const city = findCity(cityId) ?? (position && !bbox ? nearestCity(position) : null);
-    return { city, origin: position ?? (city && { lat: city.lat, lng: city.lng }) };
+    const origin = position ?? (city && { lat: city.lat, lng: city.lng });
+    return { city, origin, centre: origin ?? (bbox && middleOf(parseBbox(bbox))) };
 }
 
 // As a subquery it is worked out once, not for each row.
 const earthPoint = ({ lat, lng }) => sql`(select earth_point(${lat}, ${lng}))`;
 
 /** The straight line from a point to a venue, in kilometres. Ordering by it walks the index, nearest first. */
-export const chordFrom = (point) => sql`(venues.position <-> ${earthPoint(point)})`;
+export const chordFrom = (point, position = sql`venues.position`) => sql`(${position} <-> ${earthPoint(point)})`;
 
 /** A chord as the distance over the Earth's surface. */
 export const chordToKm = (chord) =>
@@ -35,7 +45,7 @@ export function withinBox({ west, south, east, north }) {
 
     // In a box up to half the globe wide, no point is farther from the middle than a corner is.
     if (east - west > 180) return inside;
-    const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+    const middle = middleOf({ west, south, east, north });
     const reach = Math.max(...[south, north].map((lat) => distanceKm(middle, { lat, lng: east })));
     return sql`${roughlyWithin(middle, reach)} and ${inside}`;
 }

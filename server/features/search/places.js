@@ -1,8 +1,8 @@
 import { isId } from '@city-plans/rules/fields.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { decodeCursor, encodeCursor } from '../../db/paging.js';
-import { toVenueCard } from '../venues/card.js';
-import { allOf, isOpenAsAsked, venueFilters } from './filters.js';
+import { writePage } from './cardTexts.js';
+import { allOf, isOpenAsAsked, venueFilters, walkFilters } from './filters.js';
 import { matchersFor, wordsOf } from './matchers.js';
 import { locate } from './nearness.js';
 import { selectStage } from './queries.js';
@@ -20,20 +20,22 @@ const isPosition = ([stage, firstKey, secondKey, id]) =>
     [stage, firstKey, secondKey].every(Number.isFinite) && isId(id);
 
 /** Yields batches of rows in the list's order, each row with the `position` from which a cursor would go on. */
-async function* candidates({ db, now }, query, origin) {
+async function* candidates({ db, now }, query, centre) {
     const filters = allOf([venueFilters(query, now), query.partySize && couldSeat(query)]);
+    const route = () => walkFilters(query);
     const isPlain = Object.keys(query).every((field) => PLAIN_FIELDS.includes(field));
-    const isNarrowed = !isPlain || Boolean(query.category);
+    const needsHours = query.openNow || query.openAt || query.partySize;
+    const columns = [...(needsHours ? ['schedule', 'zone'] : []), ...(query.q ? ['cuisines'] : [])];
     const matchers = query.q ? matchersFor(query, now) : null;
     const start = query.cursor ? decodeCursor(query.cursor, isPosition) : [0];
     const wanted = query.partySize ? Math.min(query.limit * 1.5, 100) : query.limit;
     let size = BATCH_SIZES.find((candidate) => candidate > wanted);
 
-    for await (const stage of stagesFor(db, matchers, { sort: query.sort, origin, isNarrowed })) {
+    for await (const stage of stagesFor(db, matchers, { ...query, centre })) {
         if (stage.number < start[0]) continue;
         let after = query.cursor && stage.number === start[0] ? start.slice(1) : null;
         do {
-            const rows = await selectStage(db, stage, { filters, after, size, isPlain });
+            const rows = await selectStage(db, stage, { filters, route, columns, after, size, isPlain });
             for (const row of rows) row.position = [stage.number, row.firstKey, row.secondKey, row.id];
             if (rows.length > 0) yield rows;
             after = rows.length === size ? rows.at(-1).position.slice(1) : null;
@@ -49,14 +51,14 @@ function nameTheCuisine({ match, cuisines }, q) {
     return { kind: 'cuisine', text: named.join(', ').replaceAll('_', ' ') };
 }
 
-/** One page of the live venues that answer a `venueSearchQuery`. */
+/** One page of the live venues that answer a `venueSearchQuery`, as JSON. */
 export async function searchPlaces(ctx, query) {
-    const { origin } = locate(query);
+    const { origin, centre } = locate(query);
     const found = [];
     let rejected = 0;
     let resumeAfter = null;
 
-    for await (const rows of candidates(ctx, query, origin)) {
+    for await (const rows of candidates(ctx, query, centre)) {
         const open = rows.filter((row) => isOpenAsAsked(row, query, ctx.now));
         const accepted = query.partySize ? await keepThoseWithRoom(ctx, open, query) : open;
         found.push(...accepted);
@@ -66,9 +68,7 @@ export async function searchPlaces(ctx, query) {
         if (resumeAfter) break;
     }
 
-    const items = found.slice(0, query.limit).map((row) => {
-        row.match = nameTheCuisine(row, query.q);
-        return toVenueCard(row, ctx.now, origin);
-    });
-    return { items, nextCursor: resumeAfter && encodeCursor(resumeAfter.position) };
+    const shown = found.slice(0, query.limit);
+    for (const row of shown) row.match = nameTheCuisine(row, query.q);
+    return writePage(ctx, shown, origin, resumeAfter && encodeCursor(resumeAfter.position));
 }

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import { PLAN_EACH_TIME } from '../../db/pool.js';
-import { columnName } from '../../db/sql.js';
-import { VENUE_CARD_COLUMNS } from '../venues/card.js';
+import { VERSION } from './cardTexts.js';
 import { allOf } from './filters.js';
 
-const CARD = sql.raw(VENUE_CARD_COLUMNS.map(columnName).join(', '));
+const LONGEST_WALK = 2000;
 
 function whyMatched(matchers) {
     const reasons = matchers.map(
@@ -16,24 +15,44 @@ function whyMatched(matchers) {
 }
 
 /**
- * The next `size` venues of a stage, from the position `after`. PostgreSQL 15 cannot break ties within a walk of a
- * distance index, so the walk takes all ties along and the outer query settles them.
+ * PostgreSQL 15 cannot break ties within a walk of a distance index, so the walk takes all ties along and the outer
+ * query settles them.
  */
-export async function selectStage(db, { where, matchers, keys, lead, hasText }, { filters, after, size, isPlain }) {
+async function selectFrom(db, { matchers, keys, hasText, scope }, { source, where, order }, page) {
+    const { filters, columns, after, size, isPlain } = page;
     const isAfter =
         after && sql`(${sql.join(keys)}, venues.id) > (${after[0]}::float8, ${after[1]}::float8, ${after[2]}::uuid)`;
     const { rows } = await sql`${sql.raw(isPlain && !hasText ? '' : PLAN_EACH_TIME)}
-        select ${CARD}, ${whyMatched(matchers)} as match, first_key, second_key
+        select ${sql.raw(['id', 'version', ...columns].join())}, ${whyMatched(matchers)} as match, first_key, second_key
         from (
-            select venues.*, ${keys[0]} as first_key, ${keys[1]} as second_key
-            from venues
-            where ${allOf([filters, where, isAfter])}
-            order by ${lead}
+            select venues.*, ${VERSION} as version, ${keys[0]} as first_key, ${keys[1]} as second_key
+            from ${source ?? sql`venues`}
+            where ${allOf([filters, scope, where, isAfter])}
+            order by ${order}
             fetch first ${sql.lit(size)} rows with ties
         ) venues
         order by first_key, second_key, id
         limit ${sql.lit(size)}`.execute(db);
     return rows;
+}
+
+/**
+ * The next `size` venues of a stage, from the position `after`. A text that many venues match is first looked for on
+ * a short walk in the list's order. If filters or chance leave too few there, all its matches are fetched and sorted.
+ */
+export async function selectStage(db, stage, page) {
+    const { where, indexed, lead, keys, scope } = stage;
+    if (!indexed) return selectFrom(db, stage, { order: lead(keys[0]) }, page);
+    if (where) {
+        const source = sql`(
+            select *, xmin, ctid, ${keys[0]} as step from venues where ${allOf([page.route(), scope])}
+            order by ${lead(sql`step`)} fetch first ${sql.lit(LONGEST_WALK)} rows with ties
+        ) venues`;
+        const rows = await selectFrom(db, stage, { source, where, order: lead(sql`step`) }, page);
+        if (rows.length === page.size) return rows;
+    }
+    // Adding zero hides the order from the planner, which would walk the whole city by it.
+    return selectFrom(db, stage, { where: indexed, order: sql`${keys[0]} + 0` }, page);
 }
 
 /**

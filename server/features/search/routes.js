@@ -1,15 +1,10 @@
 import { eventSearchQuery, venueSearchQuery } from '@city-plans/rules/search/schemas.js';
 import { anyone } from '../../http/access.js';
-import { array, extend, object, page, string } from '../../http/shapes.js';
+import { page } from '../../http/shapes.js';
 import { postCard } from '../posts/card.js';
-import { venueCard } from '../venues/card.js';
+import { foundPlaces } from './cardTexts.js';
 import { searchEvents } from './events.js';
 import { searchPlaces } from './places.js';
-
-const foundPlace = extend(venueCard, {
-    match: object({ kind: string, text: string }),
-    freeTimes: array(object({ date: string, time: string })),
-});
 
 export default [
     {
@@ -17,8 +12,9 @@ export default [
         url: '/venues',
         summary: 'Search and filter live places; with partySize, date and time, only those with a free table',
         access: anyone,
+        impersonal: true,
         query: venueSearchQuery,
-        returns: page(foundPlace),
+        returns: foundPlaces,
         handler: (ctx, { query }) => searchPlaces(ctx, query),
     },
     {
@@ -26,6 +22,7 @@ export default [
         url: '/events',
         summary: 'Events in a city: tonight, tomorrow, this weekend, on a date or all to come',
         access: anyone,
+        impersonal: true,
         query: eventSearchQuery,
         returns: page(postCard),
         handler: (ctx, { query }) => searchEvents(ctx, query),

@@ -10,20 +10,22 @@ const WORST_RATED_LAST = sql`(-venues.rating_rank)`;
 /*
  * A list is a run of stages, such as exact matches, then prefixes, then typos. Each holds its own venues in an order
  * that an index can give, so a page costs about the same however many venues match. `keys` are two numbers to sort
- * by, ascending and ahead of the id; `lead` is what the index is walked by; `number` places the stage in a cursor.
+ * by, ascending and ahead of the id; `lead(first key)` is the index's order; `number` places the stage in a cursor.
+ * A stage of a text search has its `matchers`, and their conditions as `where` and as `indexed`.
  */
 
 const byRating = (stage) => ({
     ...stage,
     keys: [WORST_RATED_LAST, sql`0::float8`],
-    lead: sql`${WORST_RATED_LAST}, venues.id`,
+    lead: (key) => sql`${key}, venues.id`,
 });
 
-function byDistance(origin, stage) {
-    if (!origin) return byRating(stage);
-    const chord = chordFrom(origin);
-    // Adding zero hides the order from the planner, which then fetches the few venues and sorts those.
-    return { ...stage, keys: [chord, WORST_RATED_LAST], lead: stage.isFew ? sql`${chord} + 0` : chord };
+const byDistance = (centre, stage) =>
+    centre ? { ...stage, keys: [chordFrom(centre), WORST_RATED_LAST], lead: (key) => key } : byRating(stage);
+
+function listed(matcher, ids) {
+    const where = amongIds('venues.id', ids);
+    return { ...matcher, ids, where, indexed: where, hits: sql`select unnest(${ids}::uuid[])` };
 }
 
 /**
@@ -39,46 +41,55 @@ async function* weigh(db, matchers) {
         const idsOf = (number) => hits.filter((hit) => hit.number === number).map(({ id }) => id);
         for (; next < cutShort; next += 1) {
             const ids = idsOf(next).filter((id) => !seen.has(id) && seen.add(id));
-            if (ids.length > 0) yield { ...matchers[next], number: next, ids, where: amongIds('venues.id', ids) };
+            if (ids.length > 0) yield { ...listed(matchers[next], ids), number: next };
         }
         if (idsOf(cutShort).length >= MOST_HITS / 2) yield { ...matchers[cutShort], number: next++ };
     }
 }
 
-async function* byBestMatch(db, matchers, origin, isNarrowed) {
+async function* byBestMatch(db, matchers, centre) {
     const earlier = [];
     for await (const matcher of weigh(db, matchers)) {
         // Lists of ids already leave each other out.
         const overlapping = earlier.filter(({ ids }) => !ids || !matcher.ids);
-        yield byDistance(origin, {
+        const isNew = overlapping.map(({ where }) => sql`(${where}) is not true`);
+        yield byDistance(centre, {
             number: matcher.number,
-            where: allOf([matcher.where, ...overlapping.map(({ where }) => sql`(${where}) is not true`)]),
             matchers: [matcher],
-            // Filters or earlier stages may leave little of a common match, and a walk would cross the city to find it.
-            isFew: Boolean(matcher.ids) || (matcher.isIndexed && (isNarrowed || earlier.some(({ ids }) => !ids))),
+            where: !matcher.ids && allOf([matcher.where, ...isNew]),
+            indexed: allOf([matcher.indexed, ...isNew]),
             hasText: !matcher.ids || overlapping.length > 0,
         });
         earlier.push(matcher);
     }
 }
 
-/** The stages of a list in `sort` order. `matchers` is null when nothing was typed; `isNarrowed`, that filters apply. */
-export async function* stagesFor(db, matchers, { sort, origin, isNarrowed }) {
-    if (matchers && sort === 'best') return yield* byBestMatch(db, matchers, origin, isNarrowed);
+function matchingAny(matchers) {
+    const either = (form, separator) =>
+        sql`(${sql.join(
+            matchers.map((matcher) => matcher[form]),
+            separator,
+        )})`;
+    return {
+        matchers,
+        where: matchers.some(({ ids }) => !ids) && either('where', sql` or `),
+        indexed: matchers.length === 1 ? matchers[0].indexed : sql`venues.id in ${either('hits', sql` union all `)}`,
+        hasText: true,
+    };
+}
+
+/** The stages of a list in `sort` order, outwards from `centre`. `matchers` is null when nothing was typed. */
+export async function* stagesFor(db, matchers, { sort, centre, bbox, maxKm }) {
+    if (matchers && sort === 'best') return yield* byBestMatch(db, matchers, centre);
 
     const found = [];
     for await (const matcher of weigh(db, matchers ?? [])) found.push(matcher);
     if (matchers && found.length === 0) return;
 
-    const conditions = found.map(({ ids, where, whereAmongOthers }) => (!ids && whereAmongOthers) || where);
-    const isMatch = matchers && sql`(${sql.join(conditions, sql` or `)})`;
-    const stage = {
-        number: 0,
-        matchers: found,
-        hasText: Boolean(matchers),
-        isFew: matchers && found.every(({ ids }) => ids),
-    };
-    if (sort !== 'rating' && origin) return yield byDistance(origin, { ...stage, where: isMatch });
-    yield byRating({ ...stage, where: allOf([sql`venues.rating_count > 0`, isMatch]) });
-    yield byDistance(origin, { ...stage, number: 1, where: allOf([sql`venues.rating_count = 0`, isMatch]) });
+    const stage = { number: 0, matchers: [], ...(matchers && matchingAny(found)) };
+    if (sort !== 'rating' && centre) return yield byDistance(centre, stage);
+    // A region can hold a few venues or the whole city, as a text can, and the planner cannot tell which.
+    const inRegion = (bbox || maxKm) && { where: sql`true`, indexed: sql`true` };
+    yield byRating({ ...inRegion, ...stage, scope: sql`venues.rating_count > 0` });
+    yield byDistance(centre, { ...stage, number: 1, scope: sql`venues.rating_count = 0` });
 }

@@ -11,6 +11,7 @@ import { checkOut } from './checkout.js';
 import { pay, reconcilePayments } from './paying.js';
 import { refundTicket } from './refunds.js';
 import { releaseHold } from './service.js';
+import { readTicket } from './view.js';
 
 const processor = steeredProcessor();
 const server = useTestServer({ adapters: { payments: processor.adapter } });
@@ -18,10 +19,12 @@ const server = useTestServer({ adapters: { payments: processor.adapter } });
 const CAPACITY = 6;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+const payById = async (ctx, { id }) => pay(ctx, await readTicket(ctx, id));
+
 const ACTIONS = {
     checkOut: ({ ctx, buyer, event, qty }) => checkOut(ctx, buyer, { ticketTypeId: event.type.id, qty }),
-    pay: ({ ctx, ticket }) => ticket && pay(ctx, ticket),
-    buy: async (step) => pay(step.ctx, await ACTIONS.checkOut(step)),
+    pay: ({ ctx, ticket }) => ticket && payById(ctx, ticket),
+    buy: async (step) => payById(step.ctx, await ACTIONS.checkOut(step)),
     release: ({ ctx, ticket }) => ticket && releaseHold(ctx, ticket.id),
     refund: ({ ctx, ticket }) => ticket && refundTicket(ctx, ticket.id),
     scan: ({ owner, event, ticket }) =>

@@ -78,17 +78,16 @@ async function chargeFor(ctx, ticket, idempotencyKey) {
 }
 
 /**
- * Pays for a held ticket, and is safe to repeat. The ticket comes back `valid`, or still `pending_payment` with its
+ * Pays for a held ticket from `readTicket`, and is safe to repeat. The ticket comes back `valid`, or still `pending_payment` with its
  * `payment` either `pending` at a `url` or `started`, which means that the processor has not answered yet.
  */
-export async function pay(ctx, { id }, idempotencyKey) {
-    let ticket = await readTicket(ctx, id);
+export async function pay(ctx, ticket, idempotencyKey) {
     if (ticket.status === 'pending_payment' || ticket.status === 'cancelled') {
         await confirmHold(ctx, ticket);
         const issuedTicket = await chargeFor(ctx, ticket, idempotencyKey);
         const payment = { status: 'approved', url: null, declineReason: null };
         if (issuedTicket) return toTicket({ ...ticket, ...issuedTicket, payment }, ctx.now);
-        ticket = await readTicket(beginOperation(ctx), id);
+        ticket = await readTicket(beginOperation(ctx), ticket.id);
     }
     if (ticket.status === 'refunded') throw conflict('ticket_refunded', 'This order has been refunded in full.');
     return ticket;

@@ -12,7 +12,7 @@ import { listOrders, readOrder, readSales } from './sales.js';
 import { listTickets, offerTicketCalendar, releaseHold } from './service.js';
 import { ownTicket, readTicket, TICKET_FIELDS } from './view.js';
 
-const buyerOf = (idAt) => authorOf('tickets', idAt, 'buyerId');
+const buyerOf = (idAt) => authorOf('tickets', idAt, 'buyerId', readTicket);
 
 const order = object({ ...TICKET_FIELDS, buyerName: string });
 
@@ -75,7 +75,7 @@ export default [
         summary: 'One ticket, with its QR token',
         access: buyerOf('params.id'),
         returns: ownTicket,
-        handler: (ctx, { params }) => readTicket(ctx, params.id),
+        handler: (_ctx, { record }) => record,
     },
     {
         method: 'POST',
@@ -83,7 +83,7 @@ export default [
         summary: "A short-lived link to the event's calendar file",
         access: buyerOf('params.id'),
         returns: calendarLink,
-        handler: (ctx, { user, params }) => offerTicketCalendar(ctx, user, params.id),
+        handler: (ctx, { user, record }) => offerTicketCalendar(ctx, user, record),
     },
     {
         method: 'POST',

@@ -28,8 +28,7 @@ export async function releaseHold(ctx, id) {
 }
 
 /** The file leaves out the QR token, since calendars get shared. */
-export async function offerTicketCalendar(ctx, buyer, id) {
-    const { post, qty, typeName } = await readTicket(ctx, id);
+export async function offerTicketCalendar(ctx, buyer, { post, qty, typeName }) {
     return offerCalendarFile(ctx, buyer, {
         ...post,
         description: `${qty} × ${typeName}. Your ticket is in City Plans.`,

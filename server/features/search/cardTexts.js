@@ -1,0 +1,76 @@
+import { distanceKm } from '@city-plans/rules/geo.js';
+import compileSerializer from 'fast-json-stringify';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { compiledOnce } from '../../db/compiledOnce.js';
+import { amongIds } from '../../db/sql.js';
+import { array, extend, number, object, page, string } from '../../http/shapes.js';
+import { QUARTER_MS } from '../../time/zone.js';
+import { toVenueCard, VENUE_CARD_COLUMNS, venueCard } from '../venues/card.js';
+
+/*
+ * Reading and writing out a page of cards costs several times what finding them does, so each card is kept as JSON.
+ * A search gives every row's version, so a card is never used after its venue has changed, in any process.
+ */
+const MOST_BYTES = 8_000_000;
+
+/** Changes with every write to the row, even within one transaction. */
+export const VERSION = sql`venues.xmin::text || venues.ctid::text`;
+
+const { distanceKm: _distance, ...sharedFields } = venueCard.properties;
+const ownFields = {
+    distanceKm: number,
+    match: object({ kind: string, text: string }),
+    freeTimes: array(object({ date: string, time: string })),
+};
+const [writeShared, writeOwn] = [sharedFields, ownFields].map((fields) => compileSerializer(object(fields)));
+
+export const foundPlaces = page(extend(venueCard, ownFields));
+
+// One for each database that this process has open.
+const caches = new WeakMap();
+
+function cacheFor({ events }) {
+    const sizeCalculation = ({ text }) => text.length + 200;
+    if (!caches.has(events)) caches.set(events, new LRUCache({ maxSize: MOST_BYTES, sizeCalculation }));
+    return caches.get(events);
+}
+
+const selectCards = compiledOnce((db, { ids }) =>
+    db
+        .selectFrom('venues')
+        .select([...VENUE_CARD_COLUMNS, VERSION.as('version')])
+        .where(amongIds('id', ids)),
+);
+
+function writeCard(venue, now) {
+    const card = toVenueCard(venue, now);
+    // Midnights and clock changes fall on quarter hours.
+    const quarterEnds = now - (now % QUARTER_MS) + QUARTER_MS;
+    const until = Math.min(quarterEnds, Date.parse(card.openState.phases[0]?.endsAt) || Infinity);
+    // Through a Buffer, since the serialiser's string is a tree of hundreds of pieces.
+    const text = Buffer.from(writeShared(card).slice(0, -1)).toString();
+    return { text, lat: venue.lat, lng: venue.lng, version: venue.version, from: +now, until };
+}
+
+/** A `foundPlaces` page as JSON, from rows of `{id, version, match, freeTimes}`. */
+export async function writePage(ctx, rows, origin, nextCursor) {
+    const { db, now } = ctx;
+    const cards = cacheFor(ctx);
+    const found = new Map();
+    for (const { id, version } of rows) {
+        const card = cards.get(id);
+        if (card?.version === version && card.from <= now && now < card.until) found.set(id, card);
+    }
+    const ids = rows.map(({ id }) => id).filter((id) => !found.has(id));
+    for (const venue of ids.length > 0 ? await selectCards(db, { ids }) : []) {
+        found.set(venue.id, writeCard(venue, now));
+        cards.set(venue.id, found.get(venue.id));
+    }
+
+    const items = rows.map(({ id, match, freeTimes }) => {
+        const card = found.get(id);
+        return `${card.text},${writeOwn({ distanceKm: origin ? distanceKm(origin, card) : null, match, freeTimes }).slice(1)}`;
+    });
+    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

@@ -1,0 +1,38 @@
+-- A dish's words, for finding those that start with what was typed. One list for each word is far less to read than
+-- one for each three letters. The cut keeps a word within the 2,046 bytes that the type allows.
+create function words_of(folded text) returns tsvector language sql immutable parallel safe
+return array_to_tsvector(array_remove(string_to_array(left(folded, 500), ' '), ''));
+
+drop index menu_items_by_words;
+create index menu_items_by_words on menu_items using gin (words_of(search_text)) with (gin_pending_list_limit = 256);
+
+-- Answers "does this venue serve it?" without a visit to the table.
+drop index menu_items_venue_id_idx;
+create index menu_items_of_venue on menu_items (venue_id) include (search_text);
+
+-- Where a post's venue is, so that the feed can pass over thousands of posts without reading their venues.
+alter table posts add venue_position cube;
+update posts set venue_position = (select position from venues where id = venue_id);
+
+create function place_post() returns trigger language plpgsql as $$
+begin
+    -- The lock has a move of the venue wait for this post, and so take it along.
+    select position into new.venue_position from venues where id = new.venue_id for share;
+    return new;
+end $$;
+create trigger place_post before insert or update of venue_id on posts for each row execute function place_post();
+
+create function move_posts() returns trigger language plpgsql as $$
+begin
+    update posts set venue_position = new.position where venue_id = new.id;
+    return null;
+end $$;
+create trigger move_posts after update of lat, lng on venues
+for each row when (old.position <> new.position) execute function move_posts();
+
+drop index posts_newest;
+create index posts_newest on posts (published_at) include (ends_at, venue_position, venue_id, id, kind)
+    where status = 'published';
+
+-- For a list that names no city.
+create index venues_best_rated_anywhere on venues ((-rating_rank), id) where status = 'live';
