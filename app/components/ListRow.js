@@ -6,8 +6,8 @@ import IconDisc from './IconDisc';
 import Tappable from './Tappable';
 import Text from './Text';
 
-/** `right` sits outside the pressed area, so it may hold buttons of its own. */
-export default function ListRow({ title, subtitle, icon, left, right, color, divider = true, style, ...props }) {
+/** `right` sits outside the pressed area, so it may hold buttons of its own. `lines` limits each text. */
+export default function ListRow({ title, subtitle, lines, icon, left, right, color, divider = true, style, ...props }) {
     const Body = props.onPress ? Tappable : View;
     const isLarge = useIsLargeText();
     return (
@@ -15,10 +15,14 @@ export default function ListRow({ title, subtitle, icon, left, right, color, div
             <Body style={[styles.body, isLarge && styles.wideBody]} {...props}>
                 {icon ? <IconDisc icon={icon} color={color} size={36} /> : left}
                 <View style={layout.fill}>
-                    <Text variant="large" color={color} style={styles.title}>
+                    <Text variant="large" color={color} numberOfLines={lines} style={styles.title}>
                         {title}
                     </Text>
-                    {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+                    {subtitle ? (
+                        <Text variant="meta" numberOfLines={lines}>
+                            {subtitle}
+                        </Text>
+                    ) : null}
                 </View>
                 {props.onPress && right === undefined && <ChevronRight size={18} color={colors.secondary} />}
             </Body>

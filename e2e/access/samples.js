@@ -3,6 +3,8 @@ import { openTab } from '../support/actions.js';
 /** The demo's people and records that the samples point at. */
 export async function findRecords(server) {
     const [member, owner, operator] = await Promise.all(['member', 'owner', 'operator'].map(server.signIn));
+    // Or a banner of unread notices would come and go over every screen.
+    await Promise.all([member, owner].map((person) => person.post('/notices/read')));
     const { venues } = await owner.get('/me');
     const first = async (person, path) => (await person.get(path)).items[0];
     const venueId = venues.find(({ name }) => name === 'Casa Almez').id;

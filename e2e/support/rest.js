@@ -13,6 +13,9 @@ function isAtRest() {
     const isBusy =
         window.openCalls > 0 ||
         document.fonts.status === 'loading' ||
+        document
+            .getAnimations()
+            .some(({ playState, effect }) => playState === 'running' && effect.getTiming().iterations === 1) ||
         !document.querySelector('[role=button], [role=tab]') ||
         [...document.querySelectorAll('[aria-label=Loading]')].some((spinner) => spinner.checkVisibility());
     const look = document.body.innerHTML;
