@@ -1,4 +1,4 @@
-import { number, object, setLocale, string } from 'yup';
+import { number, setLocale, string } from 'yup';
 
 // yup's own wording is written for programmers; these messages are shown beside a field.
 setLocale({
@@ -64,8 +64,6 @@ export const wholeNumber = (min, max) => number().integer().min(min).max(max);
 export const latitude = () => number().min(-90).max(90);
 
 export const longitude = () => number().min(-180).max(180);
-
-export const idParams = object({ id: id().required() });
 
 /** Spread into a list's query schema. */
 export const paging = { limit: wholeNumber(1, 100).default(20), cursor: string().max(2000) };
