@@ -113,7 +113,7 @@ test('a form with typed text asks before Back or a reload loses it', async () =>
 test('a sheet waits beneath sign-in, and takes Back again afterwards', async () => {
     await openVenue();
     const page = await world.open({ path: linkTo('Reserve', { venueId: venue.id }) });
-    await press(page, 'Tomorrow', '21:00', /^Reserve for 2/);
+    await press(page, /, Tomorrow$/, '21:00', /^Reserve for 2/);
     await isAt(page, linkTo('SignIn'));
     await browserBack(page);
     await press(page, /^Reserve for 2/);

@@ -19,7 +19,7 @@ async function setUp(booking, details) {
     const ana = await world.server.signUp('Ana Ruiz');
     async function openSheet(options) {
         const page = await world.open({ as: ana, path: `/app/place/${restaurant.venue.id}`, ...options });
-        await press(page, 'Reserve', 'Tomorrow');
+        await press(page, 'Reserve', /, Tomorrow$/);
         return page;
     }
     return { ...restaurant, reserve, ana, openSheet, dayBook: () => restaurant.dayBook(inDays(1)) };

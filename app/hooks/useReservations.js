@@ -59,6 +59,12 @@ export function useNewReservation(path) {
     return useReservationWrite(send, { quiet: true });
 }
 
+export const useChangeReservation = (id) =>
+    useReservationWrite((details) => http.patch(`/reservations/${id}`, details), {
+        quiet: true,
+        success: 'Booking changed',
+    });
+
 /** `action` is accept, decline, cancel or no-show. */
 export const useReservationAction = (id, action, options) =>
     useReservationWrite((body) => http.post(`/reservations/${id}/${action}`, body ?? {}), options);

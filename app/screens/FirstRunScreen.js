@@ -24,7 +24,7 @@ export default function FirstRunScreen() {
                 </Text>
             </View>
             <CityChooser />
-            {demo && <Note>This is a demo. Its places are invented and no payment is real.</Note>}
+            {demo && <Note>This is a demo. No booking or payment is real.</Note>}
         </Screen>
     );
 }

@@ -1,20 +1,15 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/ActionBar';
 import HoursPanel from '../components/hours/HoursPanel';
 import MediaCarousel from '../components/media/MediaCarousel';
-import MenuPreview from '../components/menus/MenuPreview';
-import AboutPanel from '../components/places/AboutPanel';
-import PlaceFooter from '../components/places/PlaceFooter';
+import PlaceDetails from '../components/places/PlaceDetails';
 import PlaceHeading from '../components/places/PlaceHeading';
 import PlaceTopBar, { useScrollFade } from '../components/places/PlaceTopBar';
-import PlaceVoices from '../components/places/PlaceVoices';
-import PlacePosts from '../components/posts/PlacePosts';
 import QueryState from '../components/QueryState';
 import ReserveButton from '../components/reservations/ReserveButton';
 import Screen from '../components/Screen';
 import GoingButton from '../components/social/GoingButton';
-import GoingList from '../components/social/GoingList';
 import { useRecordView } from '../hooks/useInteractions';
 import { usePlaceAtOnce } from '../hooks/usePlace';
 import { layout, sizes, space } from '../styles';
@@ -25,6 +20,8 @@ const BAR_CLEARANCE = 120;
 export default function PlaceScreen({ route }) {
     const { id } = route.params;
     const { query, place } = usePlaceAtOnce(id);
+    // Most of the page is below the fold, and must not hold up the first frame or the slide in.
+    const page = useDeferredValue(query.data, null) ?? undefined;
     const { fade, scrollProps } = useScrollFade();
     const scroller = useRef(null);
     const voices = useRef(null);
@@ -66,17 +63,8 @@ export default function PlaceScreen({ route }) {
                 <View style={styles.body}>
                     <PlaceHeading place={place} onShowReviews={showReviews} />
                     <HoursPanel place={place} />
-                    <QueryState query={query} compact>
-                        {() => (
-                            <>
-                                <MenuPreview place={place} />
-                                <PlacePosts place={place} />
-                                <GoingList targetId={id} />
-                                <AboutPanel place={place} />
-                                <PlaceVoices ref={voices} place={place} />
-                                <PlaceFooter place={place} />
-                            </>
-                        )}
+                    <QueryState query={{ ...query, data: page }} compact>
+                        {() => <PlaceDetails place={page} voicesRef={voices} />}
                     </QueryState>
                 </View>
             </Screen>

@@ -1,34 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import Badge from '../components/Badge';
-import Button from '../components/Button';
 import Picture from '../components/media/Picture';
 import Note from '../components/Note';
 import PlaceTopBar, { useScrollFade } from '../components/places/PlaceTopBar';
 import PostActions from '../components/posts/PostActions';
+import PostDetails from '../components/posts/PostDetails';
 import PostFacts from '../components/posts/PostFacts';
-import RichText from '../components/posts/RichText';
-import SalesNote from '../components/posts/SalesNote';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
-import SectionHeading from '../components/SectionHeading';
-import GoingList from '../components/social/GoingList';
 import Text from '../components/Text';
-import TicketTypeRow from '../components/tickets/TicketTypeRow';
 import { useRecordView } from '../hooks/useInteractions';
-import { usePost } from '../hooks/usePosts';
+import { usePostAtOnce } from '../hooks/usePostAtOnce';
 import { layout, sizes, space } from '../styles';
-import { seatsFor } from '../utils/posts';
 
 function whyClosed({ kind, status, cancelledAt }) {
     if (cancelledAt) return 'This event was cancelled. Anyone with a ticket is refunded in full.';
     return { draft: 'This is a draft. Only you can see it.', ended: `This ${kind} has ended.` }[status];
 }
 
-export default function PostScreen({ route, navigation }) {
+export default function PostScreen({ route }) {
     const { id } = route.params;
-    const query = usePost(id);
+    const { query, post } = usePostAtOnce(id);
     const { fade, scrollProps } = useScrollFade();
-    const post = query.error?.status === 404 ? undefined : query.data;
     useRecordView(id);
 
     if (!post) {
@@ -43,7 +36,7 @@ export default function PostScreen({ route, navigation }) {
     return (
         <View style={layout.fill}>
             <PlaceTopBar id={id} type="post" title={post.title} fade={fade} />
-            <Screen padded={false} footer={!closed && <PostActions post={post} />} {...scrollProps}>
+            <Screen padded={false} footer={!closed && query.data && <PostActions post={post} />} {...scrollProps}>
                 <Picture media={post.cover} category={post.venue.category} seed={post.venueId} style={styles.hero} />
                 <View style={styles.body}>
                     <View style={styles.heading}>
@@ -52,25 +45,11 @@ export default function PostScreen({ route, navigation }) {
                         </Text>
                         <Badge title={post.kind === 'event' ? 'Event' : 'Offer'} />
                     </View>
-                    {closed ? <Note tone="warning">{closed}</Note> : <SalesNote post={post} />}
+                    {closed && <Note tone="warning">{closed}</Note>}
                     <PostFacts post={post} />
-                    {!closed && post.ticketTypes.length > 0 && (
-                        <View style={layout.stack}>
-                            <SectionHeading title="Tickets" />
-                            {post.ticketTypes.map((type) => (
-                                <TicketTypeRow key={type.id} type={type} seats={seatsFor(post, type)} />
-                            ))}
-                        </View>
-                    )}
-                    {post.richText.length > 0 && <RichText blocks={post.richText} />}
-                    {post.status !== 'draft' && <GoingList targetId={id} />}
-                    {post.isOwner && (
-                        <Button
-                            title={`Manage this ${post.kind}`}
-                            variant="secondary"
-                            onPress={() => navigation.navigate('ManagePost', { id }, { pop: true })}
-                        />
-                    )}
+                    <QueryState query={query} compact>
+                        {() => <PostDetails post={post} isOpen={!closed} />}
+                    </QueryState>
                 </View>
             </Screen>
         </View>

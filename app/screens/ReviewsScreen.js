@@ -6,7 +6,6 @@ import ReviewList from '../components/reviews/ReviewList';
 import Screen from '../components/Screen';
 import { usePlace } from '../hooks/usePlace';
 import { mayReview, useOpenReviewForm } from '../hooks/useReviews';
-import { starsIn } from '../utils/stars';
 
 export default function ReviewsScreen({ route }) {
     const { venueId } = route.params;
@@ -20,13 +19,7 @@ export default function ReviewsScreen({ route }) {
     return (
         <Screen title="Reviews" subtitle={query.data?.name} right={write} scroll={false}>
             <QueryState query={query}>
-                {(place) =>
-                    place.ratingCount === 0 ? (
-                        <NoReviews place={place} />
-                    ) : (
-                        <ReviewList place={place} firstStars={starsIn(route.params)} />
-                    )
-                }
+                {(place) => (place.ratingCount === 0 ? <NoReviews place={place} /> : <ReviewList place={place} />)}
             </QueryState>
         </Screen>
     );

@@ -1,3 +1,4 @@
+import { STARS } from '@city-plans/rules/reviews/schemas.js';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState } from 'react';
 import EmptyState from '../components/EmptyState';
@@ -8,7 +9,6 @@ import Spinner from '../components/Spinner';
 import { usePlace } from '../hooks/usePlace';
 import { useReviewDraft } from '../hooks/useReviewDraft';
 import { mayReview } from '../hooks/useReviews';
-import { starsIn } from '../utils/stars';
 
 export default function WriteReviewScreen({ navigation, route }) {
     const { venueId } = route.params;
@@ -16,7 +16,7 @@ export default function WriteReviewScreen({ navigation, route }) {
     const draft = useReviewDraft(venueId);
 
     // The star that opened the form counts once: after a reload, the draft knows better.
-    const [firstStars] = useState(() => starsIn(route.params));
+    const [firstStars] = useState(() => STARS.find((stars) => String(stars) === route.params.stars) ?? null);
     useEffect(() => navigation.setParams({ stars: undefined }), [navigation]);
 
     // Just after sign-in the cached place is still a guest's, without the review that there may be to edit.

@@ -88,7 +88,7 @@ async function bookAndChange(page, { snap }, { place, times, isShutTomorrow }) {
 
     await press(page, 'Reserve');
     await signUp(page, 'Vera');
-    await press(page, 'Increase Party', 'Increase Party', 'Tomorrow');
+    await press(page, 'Increase Party', 'Increase Party', /, Tomorrow$/);
     if (isShutTomorrow) await press(page, /^Next day with room/);
     await press(page, first);
     await snap(page, 'reserve');

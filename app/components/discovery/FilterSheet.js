@@ -5,6 +5,7 @@ import { layout } from '../../styles';
 import Button from '../Button';
 import ChoiceField from '../ChoiceField';
 import Sheet from '../Sheet';
+import SheetFooter from '../SheetFooter';
 import SwitchRow from '../SwitchRow';
 import { CHOICES, NO_REFINEMENTS, priceOptions, SWITCHES } from './filters';
 import MomentField, { nextDinner } from './MomentField';
@@ -57,14 +58,16 @@ function Refinements({ filters, onApply }) {
                 />
                 {draft.openAt && <MomentField value={draft.openAt} onChange={set('openAt')} />}
             </View>
-            <View style={layout.row}>
-                <Button variant="secondary" title="Clear" onPress={() => onApply(NO_REFINEMENTS)} />
-                <Button
-                    title="Show places"
-                    onPress={() => onApply(draft.openAt ? { ...draft, openNow: undefined } : draft)}
-                    style={layout.fill}
-                />
-            </View>
+            <SheetFooter>
+                <View style={layout.row}>
+                    <Button variant="secondary" title="Clear" onPress={() => onApply(NO_REFINEMENTS)} />
+                    <Button
+                        title="Show places"
+                        onPress={() => onApply(draft.openAt ? { ...draft, openNow: undefined } : draft)}
+                        style={layout.fill}
+                    />
+                </View>
+            </SheetFooter>
         </>
     );
 }

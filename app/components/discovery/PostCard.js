@@ -1,11 +1,10 @@
-import { View } from 'react-native';
 import { useOpenPost } from '../../hooks/useOpenPost';
-import { layout } from '../../styles';
 import { postWhen, postWhere } from '../../utils/posts';
 import { joinFacts } from '../../utils/words';
 import PriceBadge from '../posts/PriceBadge';
 import StockLabel from '../posts/StockLabel';
 import Text from '../Text';
+import CardTitle from './CardTitle';
 import FeedCard from './FeedCard';
 
 export default function PostCard({ post }) {
@@ -17,13 +16,12 @@ export default function PostCard({ post }) {
             status={<StockLabel post={post} />}
             onPress={handleOpen}
         >
-            <View style={layout.between}>
-                <Text variant="name" numberOfLines={2} style={layout.fill}>
-                    {post.title}
-                </Text>
+            <CardTitle title={post.title}>
                 <PriceBadge post={post} />
-            </View>
-            <Text variant="meta">{postWhere(post)}</Text>
+            </CardTitle>
+            <Text variant="meta" numberOfLines={2}>
+                {postWhere(post)}
+            </Text>
         </FeedCard>
     );
 }

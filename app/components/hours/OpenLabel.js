@@ -11,9 +11,10 @@ export default function OpenLabel({ openState, ...props }) {
     // The tick only prompts a render: after the app has slept, its time would be stale.
     useNow(TICK_MS);
     const { tone, headline, detail } = openLabelAt(openState, Date.now(), formatTime);
+    const isKnown = tone !== 'unknown';
     return (
         <Text variant="meta" {...props}>
-            <Text bold={tone !== 'unknown'} color={TONE_COLORS[tone]}>
+            <Text variant={isKnown ? 'body' : 'meta'} bold={isKnown} color={TONE_COLORS[tone]}>
                 {headline}
             </Text>
             {detail ? ` · ${detail}` : null}

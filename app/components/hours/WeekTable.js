@@ -1,6 +1,7 @@
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { describeOpenings, exceptionsFrom, nameDates, weekView } from '@city-plans/rules/hours/weekView.js';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLargeText, useTextScale } from '../../hooks/useTextScale';
 import { layout, space } from '../../styles';
 import { formatTime } from '../../utils/time';
 import { joinFacts } from '../../utils/words';
@@ -13,15 +14,14 @@ const ROOMY_WIDTH = 380;
 
 /** The seven days from today, then the next special days and closures beyond them. */
 export default function WeekTable({ schedule, today }) {
-    const { width, fontScale } = useWindowDimensions();
-    const nameWidth = NAME_WIDTH * Math.min(fontScale, 1.5);
+    const room = useWindowDimensions().width / useTextScale();
     const later = exceptionsFrom(schedule, addDays(today, 7)).slice(0, MOST_EXCEPTIONS);
     const caveat = joinFacts(schedule.note, schedule.mayDifferOnHolidays && 'Hours may differ on holidays');
 
     return (
-        <View style={[styles.table, width / fontScale >= ROOMY_WIDTH && styles.indented]}>
+        <View style={[styles.table, room >= ROOMY_WIDTH && styles.indented]}>
             {weekView(schedule, today, formatTime).map(({ dates, ...row }) => (
-                <DayRow key={dates[0]} {...row} isToday={dates[0] === today} nameWidth={nameWidth} />
+                <DayRow key={dates[0]} {...row} isToday={dates[0] === today} />
             ))}
             {later.length > 0 && (
                 <Text variant="label" style={styles.later}>
@@ -34,7 +34,6 @@ export default function WeekTable({ schedule, today }) {
                     name={nameDates(from, to)}
                     times={describeOpenings(openings, formatTime)}
                     note={note}
-                    nameWidth={nameWidth}
                 />
             ))}
             {caveat ? <Text variant="caption">{caveat}</Text> : null}
@@ -42,13 +41,20 @@ export default function WeekTable({ schedule, today }) {
     );
 }
 
-function DayRow({ name, times, kitchen, flag, note, isToday, nameWidth }) {
+function DayRow({ name, times, kitchen, flag, note, isToday }) {
+    const scale = useTextScale();
+    const isStacked = useIsLargeText();
     return (
-        <View accessible style={styles.row}>
-            <Text variant="meta" bold color={isToday ? 'text' : 'secondary'} style={{ width: nameWidth }}>
+        <View accessible style={!isStacked && styles.row}>
+            <Text
+                variant="meta"
+                bold
+                color={isToday ? 'text' : 'secondary'}
+                style={!isStacked && { width: NAME_WIDTH * scale }}
+            >
                 {name}
             </Text>
-            <View style={layout.fill}>
+            <View style={!isStacked && layout.fill}>
                 <View style={styles.times}>
                     <Times times={times} variant="meta" color="text" bold={isToday} />
                     {flag && (

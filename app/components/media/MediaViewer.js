@@ -2,11 +2,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from '../../styles';
 import IconButton from '../IconButton';
+import Overlay from '../Overlay';
 import Text from '../Text';
 import Pager from './Pager';
 import Picture from './Picture';
@@ -17,15 +18,9 @@ import ZoomablePhoto from './ZoomablePhoto';
 export default function MediaViewer({ media, index = 0, onClose }) {
     if (!media?.[index]) return null;
     return (
-        <Modal
-            aria-label="Photos and videos"
-            animationType="fade"
-            statusBarTranslucent
-            navigationBarTranslucent
-            onRequestClose={onClose}
-        >
+        <Overlay label="Photos and videos" animationType="fade" onClose={onClose}>
             <Pages media={media} first={index} onClose={onClose} />
-        </Modal>
+        </Overlay>
     );
 }
 

@@ -12,6 +12,7 @@ import ChipRow from '../ChipRow';
 import ChoiceField from '../ChoiceField';
 import Note from '../Note';
 import Sheet from '../Sheet';
+import SheetFooter from '../SheetFooter';
 
 /** `filters` is `{diets, allergens}`. Only the diets that some item of `menus` suits are offered. */
 export default function MenuFilters({ menus, filters, unknownCount, onChange }) {
@@ -54,7 +55,9 @@ export default function MenuFilters({ menus, filters, unknownCount, onChange }) 
                     onChange={(chosen) => onChange({ allergens: chosen })}
                     hint="Items with no allergen information are hidden too."
                 />
-                <Button title="Done" onPress={() => setChoosing(false)} />
+                <SheetFooter>
+                    <Button title="Done" onPress={() => setChoosing(false)} />
+                </SheetFooter>
             </Sheet>
         </View>
     );

@@ -20,8 +20,8 @@ function MenuItemRow({ item, currency, onOpenPhoto }) {
                 </Tappable>
             )}
             <View style={[layout.fill, layout.tight]}>
-                <View style={styles.top}>
-                    <Text variant="large" bold color={item.soldOut ? 'secondary' : 'text'} style={layout.fill}>
+                <View style={[styles.top, styles.wraps]}>
+                    <Text variant="large" bold color={item.soldOut ? 'secondary' : 'text'} style={styles.name}>
                         {item.name}
                     </Text>
                     {item.soldOut && <Badge title="Sold out" tone="danger" style={styles.badge} />}
@@ -60,7 +60,10 @@ export default memo(MenuItemRow);
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.md },
     top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-    badge: { maxWidth: '55%', paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radii.price },
+    // A wide price drops under the name before the name gets narrower than this.
+    wraps: { flexWrap: 'wrap', rowGap: space.xs },
+    name: { flexGrow: 1, flexBasis: '50%' },
+    badge: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radii.price },
     sizes: { maxWidth: '55%', textAlign: 'right' },
     photo: { width: 64, height: 64, borderRadius: radii.slot },
 });

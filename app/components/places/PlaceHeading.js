@@ -30,7 +30,7 @@ export default function PlaceHeading({ place, onShowReviews }) {
                         </Tappable>
                     )}
                 </View>
-                <PlaceFacts place={place} mostCuisines={3} />
+                <PlaceFacts place={place} full />
             </View>
             {place.isOwner && place.status !== 'live' && (
                 <Note tone="warning" icon={EyeOff}>

@@ -1,28 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { layout, radii, space } from '../../styles';
 import Picture from '../media/Picture';
 import Panel from '../Panel';
 import Text from '../Text';
 
-/** A post's picture and title with a `badge` beside them, and `children` as the lines below. */
+/** A post's picture and title, with `children` as the lines below. The `badge` goes beside those, or under them. */
 export default function PostLine({ post, badge, children, ...props }) {
+    const isLarge = useIsLargeText();
     return (
         <Panel style={styles.row} {...props}>
-            <Picture
-                media={post.cover}
-                category={post.venue.category}
-                seed={post.venueId}
-                size="thumb"
-                style={styles.picture}
-            />
+            {!isLarge && (
+                <Picture
+                    media={post.cover}
+                    category={post.venue.category}
+                    seed={post.venueId}
+                    size="thumb"
+                    style={styles.picture}
+                />
+            )}
             <View style={[layout.fill, styles.words]}>
-                <View style={styles.heading}>
-                    <Text variant="name" numberOfLines={2} style={layout.shrink}>
-                        {post.title}
-                    </Text>
+                <Text variant="name" numberOfLines={isLarge ? 4 : 2}>
+                    {post.title}
+                </Text>
+                <View style={[layout.wrap, styles.facts]}>
+                    <View style={[layout.shrink, styles.words]}>{children}</View>
                     {badge}
                 </View>
-                {children}
             </View>
         </Panel>
     );
@@ -32,5 +36,5 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
     picture: { width: 72, height: 72, borderRadius: radii.slot },
     words: { gap: 2 },
-    heading: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: space.sm },
+    facts: { justifyContent: 'space-between', rowGap: space.xs },
 });

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
-import { useReservationAction, useReservationWrite } from '../../hooks/useReservations';
-import { http } from '../../services/http';
+import { useChangeReservation, useReservationAction } from '../../hooks/useReservations';
 import { layout } from '../../styles';
 import { formatDateTime } from '../../utils/time';
 import Button from '../Button';
@@ -49,10 +48,7 @@ function ChangeOrCancel({ reservation, isOpen }) {
     const confirm = useConfirm();
     const [isChanging, setChanging] = useState(false);
     const cancel = useReservationAction(id, 'cancel');
-    const change = useReservationWrite((details) => http.patch(`/reservations/${id}`, details), {
-        quiet: true,
-        success: 'Booking changed',
-    });
+    const change = useChangeReservation(id);
 
     async function handleChange(details) {
         await change.mutateAsync(details);

@@ -1,7 +1,7 @@
 import { asOf, NO_ANSWER, stageAt } from '@city-plans/rules/reservations/status.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../styles';
+import { layout, sizes, space } from '../../styles';
 import { formatDate, formatTime } from '../../utils/time';
 import { joinFacts } from '../../utils/words';
 import Card from '../Card';
@@ -22,6 +22,9 @@ const STORY = {
     no_show: () => "The venue marked that you didn't come. Call if that is a mistake.",
 };
 
+const describeKept = ({ date, time, partySize }) =>
+    `Your table for ${partySize} on ${formatDate(date)} at ${formatTime(time)} stays yours until the venue answers.`;
+
 function Remark({ title, children }) {
     if (!children) return null;
     return (
@@ -35,19 +38,21 @@ function Remark({ title, children }) {
 export default function BookingCard({ reservation: stored, now }) {
     const navigation = useNavigation();
     const reservation = asOf(stored, now);
-    const { venue, date, evening, time, partySize, note, reason } = reservation;
+    const { venue, date, evening, time, partySize, note, reason, changedFrom } = reservation;
 
     return (
         <Card flush>
             <Picture media={venue.cover} category={venue.category} seed={venue.id} size="full" style={styles.picture} />
             <View style={styles.body}>
-                <View style={layout.between}>
-                    <Tappable onPress={() => navigation.navigate('Place', { id: venue.id })} style={styles.venue}>
-                        <Text variant="heading">{venue.name}</Text>
-                        <Text variant="meta">{joinFacts(venue.address, venue.area)}</Text>
-                    </Tappable>
-                    <StatusBadge reservation={reservation} now={now} />
-                </View>
+                <Tappable onPress={() => navigation.navigate('Place', { id: venue.id })} style={styles.venue}>
+                    <View style={[layout.wrap, styles.title]}>
+                        <Text variant="heading" style={layout.shrink}>
+                            {venue.name}
+                        </Text>
+                        <StatusBadge reservation={reservation} now={now} />
+                    </View>
+                    <Text variant="meta">{joinFacts(venue.address, venue.area)}</Text>
+                </Tappable>
                 <Figures values={{ Date: formatDate(date), Time: formatTime(time), Party: partySize }} />
                 {evening !== date && (
                     <Text variant="meta">{`After midnight, on the night of ${formatDate(evening)}.`}</Text>
@@ -56,6 +61,7 @@ export default function BookingCard({ reservation: stored, now }) {
                 <Text color="onChip" aria-live="polite">
                     {STORY[stageAt(reservation, now)](reservation)}
                 </Text>
+                <Remark title="Kept for you">{changedFrom && describeKept(changedFrom)}</Remark>
                 <Remark title="Reason">{reason !== NO_ANSWER && reason}</Remark>
                 <Remark title="Your note">{note}</Remark>
             </View>
@@ -66,5 +72,6 @@ export default function BookingCard({ reservation: stored, now }) {
 const styles = StyleSheet.create({
     picture: { width: '100%', height: 132 },
     body: { gap: space.lg, padding: space.lg },
-    venue: { flex: 1, minHeight: 44, justifyContent: 'center', gap: space.xs },
+    venue: { minHeight: sizes.touch, gap: space.xs },
+    title: { justifyContent: 'space-between' },
 });

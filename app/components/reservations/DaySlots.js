@@ -12,7 +12,7 @@ import CallChip from './CallChip';
 import SlotGrid from './SlotGrid';
 
 // The height of all else in the sheet, and the least that is worth scrolling in: below it, the whole sheet scrolls.
-const REST_OF_SHEET = 460;
+const REST_OF_SHEET = 470;
 const LEAST_ROOM = 180;
 
 /** An evening's times, or why it has none and what to do instead. */
@@ -49,7 +49,7 @@ export default function DaySlots({ day, chosen, onChoose, onChangeDay }) {
     );
 }
 
-/** A long day scrolls within its own area, opened at the chosen time, so that the button below stays in view. */
+/** A long day scrolls within its own area, opened at the chosen time, so that the party and the day stay in view. */
 function Sittings({ groups, chosen, onChoose }) {
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();

@@ -21,6 +21,14 @@ function captionOf(date, today) {
     return wallClock(date).format(date.endsWith('-01') ? 'MMM' : 'ddd');
 }
 
+/** Starts with the words on the tile, which are what someone using voice control says. */
+function labelOf(date, today) {
+    const shown = `${captionOf(date, today)} ${wallClock(date).date()}`;
+    if (date === today) return shown;
+    const day = formatDay(date, today);
+    return day.startsWith(shown) ? day : `${shown}, ${day}`;
+}
+
 /** Every bookable day as a tile, five in view, and a button for the platform's date picker. */
 export default function DayStrip({ value, onChange, today, firstDate, lastDate }) {
     const [width, setWidth] = useState(0);
@@ -58,7 +66,7 @@ export default function DayStrip({ value, onChange, today, firstDate, lastDate }
                     {dates.map((date) => (
                         <Tappable
                             key={date}
-                            label={formatDay(date, today)}
+                            label={labelOf(date, today)}
                             selected={date === value}
                             onPress={() => onChange(date)}
                             style={[styles.tile, size, date === value && styles.chosen]}

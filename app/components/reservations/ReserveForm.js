@@ -13,6 +13,7 @@ import Form from '../Form';
 import FormField from '../FormField';
 import Note from '../Note';
 import QueryState from '../QueryState';
+import SheetFooter from '../SheetFooter';
 import Stepper from '../Stepper';
 import SubmitButton from '../SubmitButton';
 import Text from '../Text';
@@ -39,7 +40,8 @@ function actionFor(slot, day, partySize, changing) {
 
 function termsFor(slot, { instant }, changing) {
     if (changing && !instant) {
-        return 'The venue confirms a new time or party. If it declines, a confirmed booking is put back while its table is free.';
+        const hasTable = changing.status === 'confirmed' || changing.changedFrom;
+        return hasTable ? 'You keep your table until the venue confirms.' : 'The venue will confirm.';
     }
     const answer = instant ? 'Confirmed instantly.' : 'The venue will confirm.';
     if (!slot) return answer;
@@ -126,15 +128,17 @@ function Choices({ venueId, changing, onOpenBooking }) {
                     onPress={() => onOpenBooking(held.id)}
                 />
             )}
-            <SubmitButton
-                title={actionFor(chosen, day, values.partySize, changing)}
-                disabled={!isSubmitting && (!chosen || !isCurrent)}
-            />
-            {day && (
-                <Text variant="meta" center>
-                    {termsFor(chosen, day, changing)}
-                </Text>
-            )}
+            <SheetFooter>
+                <SubmitButton
+                    title={actionFor(chosen, day, values.partySize, changing)}
+                    disabled={!isSubmitting && (!chosen || !isCurrent)}
+                />
+                {day && (
+                    <Text variant="meta" center>
+                        {termsFor(chosen, day, changing)}
+                    </Text>
+                )}
+            </SheetFooter>
         </>
     );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useTextScale';
 import { haptics } from '../../services/haptics';
 import { colors, radii, sizes, space } from '../../styles';
 import { formatTime } from '../../utils/time';
@@ -6,8 +7,10 @@ import FieldFrame from '../FieldFrame';
 import Tappable from '../Tappable';
 import Text from '../Text';
 
-/** Times in rows of four under a heading. A full one is struck out. */
+/** Times in rows under a heading. A full one is struck out. */
 export default function SlotGrid({ title, slots, chosen, onChoose }) {
+    const width = useIsLargeText() ? '33.3%' : '25%';
+
     function handlePress(slot) {
         haptics.light();
         onChoose(slot);
@@ -17,7 +20,7 @@ export default function SlotGrid({ title, slots, chosen, onChoose }) {
         <FieldFrame label={title}>
             <View role="group" aria-label={title} style={styles.grid}>
                 {slots.map((slot) => (
-                    <View key={slot.startsAt} style={styles.cell}>
+                    <View key={slot.startsAt} style={[styles.cell, { width }]}>
                         <Tappable
                             label={slot.available ? formatTime(slot.time) : `${formatTime(slot.time)}, full`}
                             selected={slot === chosen}
@@ -38,7 +41,7 @@ export default function SlotGrid({ title, slots, chosen, onChoose }) {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-    cell: { width: '25%', padding: space.xs },
+    cell: { padding: space.xs },
     slot: {
         minHeight: sizes.touch,
         justifyContent: 'center',

@@ -8,14 +8,32 @@ import Stars from './Stars';
 
 const BEST_FIRST = [...STARS].reverse();
 
-/**
- * The average beside a histogram whose bars call `onSelect(stars)`. When `compact`, the bars are only a shortcut for
- * a finger, to the full list, where each is a full-size button.
- */
-export default function RatingSummary({ place, selected, onSelect, compact = false }) {
+/** The average beside a histogram. With `onSelect(stars)` each bar is a button, and tall enough for a thumb. */
+export default function RatingSummary({ place, selected, onSelect }) {
     const { ratingAvg, ratingCount, reviews } = place;
     const score = ratingAvg.toFixed(1);
     const total = countOf(ratingCount, 'review');
+
+    function renderBar(stars) {
+        const count = reviews.histogram[stars - 1];
+        const bar = <Bar stars={stars} share={count / ratingCount} />;
+        if (!onSelect) return <View key={stars}>{bar}</View>;
+        return (
+            <View key={stars} style={[layout.row, styles.choice, stars === selected && styles.chosen]}>
+                <Tappable
+                    label={`${countOf(stars, 'star')}, ${countOf(count, 'review')}`}
+                    selected={stars === selected}
+                    onPress={() => onSelect(stars)}
+                    style={styles.button}
+                >
+                    {bar}
+                </Tappable>
+                <Text variant="caption" aria-hidden style={styles.count}>
+                    {count}
+                </Text>
+            </View>
+        );
+    }
 
     return (
         <View style={styles.summary}>
@@ -28,51 +46,33 @@ export default function RatingSummary({ place, selected, onSelect, compact = fal
                     {total}
                 </Text>
             </View>
-            <View aria-hidden={compact} style={layout.fill}>
-                {BEST_FIRST.map((stars) => {
-                    const count = reviews.histogram[stars - 1];
-                    const asButton = {
-                        label: `${countOf(stars, 'star')}, ${countOf(count, 'review')}`,
-                        selected: stars === selected,
-                    };
-                    return (
-                        <Tappable
-                            key={stars}
-                            onPress={() => onSelect(stars)}
-                            style={[
-                                layout.row,
-                                compact ? styles.slim : styles.roomy,
-                                stars === selected && styles.chosen,
-                            ]}
-                            {...(compact ? SHORTCUT : asButton)}
-                        >
-                            <Text variant="caption" color="onChip">
-                                {stars}
-                            </Text>
-                            <View style={styles.track}>
-                                <View style={[styles.bar, { width: `${(100 * count) / ratingCount}%` }]} />
-                            </View>
-                            {!compact && (
-                                <Text variant="caption" style={styles.count}>
-                                    {count}
-                                </Text>
-                            )}
-                        </Tappable>
-                    );
-                })}
+            <View aria-hidden={!onSelect} style={layout.fill}>
+                {BEST_FIRST.map(renderBar)}
             </View>
         </View>
     );
 }
 
-const SHORTCUT = { role: 'none', accessible: false, tabIndex: -1 };
+function Bar({ stars, share }) {
+    return (
+        <View style={[layout.row, styles.line]}>
+            <Text variant="caption" color="onChip">
+                {stars}
+            </Text>
+            <View style={styles.track}>
+                <View style={[styles.bar, { width: `${100 * share}%` }]} />
+            </View>
+        </View>
+    );
+}
 
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
     average: { alignItems: 'center', gap: space.xs },
     score: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 46 },
-    slim: { minHeight: space.xxl },
-    roomy: { minHeight: sizes.touch, paddingHorizontal: space.sm, borderRadius: radii.slot },
+    line: { minHeight: space.xl },
+    button: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
+    choice: { paddingHorizontal: space.sm, borderRadius: radii.slot },
     chosen: { backgroundColor: colors.chipBorder },
     track: { flex: 1, height: 6, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.raised },
     bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.warning },

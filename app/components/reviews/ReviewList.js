@@ -16,8 +16,8 @@ import ReviewCard from './ReviewCard';
 const SORT_LABELS = { newest: 'Newest', helpful: 'Most helpful', highest: 'Highest', lowest: 'Lowest' };
 
 /** All of a place's reviews under their histogram. Its owner can also pick out those with no reply. */
-export default function ReviewList({ place, firstStars }) {
-    const [filters, setFilters] = useState({ sort: 'newest', stars: firstStars, unanswered: null });
+export default function ReviewList({ place }) {
+    const [filters, setFilters] = useState({ sort: 'newest', stars: null, unanswered: null });
     const query = useReviews(place.id, filters);
     const { sort, stars, unanswered } = filters;
     const change = (changes) => setFilters({ ...filters, ...changes });

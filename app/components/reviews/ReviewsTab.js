@@ -4,6 +4,7 @@ import { mayReview, ownReviewOf, useOpenReviewForm } from '../../hooks/useReview
 import { layout } from '../../styles';
 import Button from '../Button';
 import Panel from '../Panel';
+import Tappable from '../Tappable';
 import NoReviews from './NoReviews';
 import RatingSummary from './RatingSummary';
 import ReviewCard from './ReviewCard';
@@ -17,20 +18,22 @@ export default function ReviewsTab({ place }) {
     if (!place.reviews) return null;
 
     const { ratingCount } = place;
-    const openAll = (filter) => navigation.push('Reviews', { venueId: place.id, ...filter });
+    const handleOpenAll = () => navigation.push('Reviews', { venueId: place.id });
 
     return (
         <View style={layout.stack}>
             {ratingCount === 0 ? (
                 <NoReviews place={place} compact />
             ) : (
-                <RatingSummary place={place} compact onSelect={(stars) => openAll({ stars: String(stars) })} />
+                <Tappable accessibilityHint="Opens all reviews, to filter by stars" onPress={handleOpenAll}>
+                    <RatingSummary place={place} />
+                </Tappable>
             )}
             {place.reviews.items.slice(0, REVIEWS_SHOWN).map((review) => (
                 <ReviewCard key={review.id} review={review} place={place} />
             ))}
             {ratingCount > 1 && (
-                <Button variant="secondary" small title={`See all ${ratingCount} reviews`} onPress={() => openAll()} />
+                <Button variant="secondary" small title={`See all ${ratingCount} reviews`} onPress={handleOpenAll} />
             )}
             {mayReview(place) && !ownReviewOf(place) && (
                 <Panel>

@@ -62,7 +62,9 @@ export default function OrderForm({ post, onDone }) {
                 <Text variant="meta" color="onChip">
                     {postWhen(post)}
                 </Text>
-                <Text variant="meta">{post.venue.name}</Text>
+                <Text variant="meta" numberOfLines={2}>
+                    {post.venue.name}
+                </Text>
             </PostLine>
             <View role="radiogroup" aria-label="Ticket type" style={layout.stack}>
                 <Text variant="label">Ticket type</Text>

@@ -1,5 +1,5 @@
 import { formatMoney } from '@city-plans/rules/money.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, layout, space } from '../../styles';
 import { formatPrice } from '../../utils/posts';
 import { formatDate, formatTime } from '../../utils/time';
@@ -11,6 +11,9 @@ import Text from '../Text';
 import Figures from '../Figures';
 import TicketBadge from './TicketBadge';
 import TicketCode from './TicketCode';
+
+// On a shorter screen the picture gives way, so that the door sees the code and the number admitted together.
+const ROOMY_HEIGHT = 660;
 
 const REFUND_REASONS = {
     organiser: 'The organiser refunded this ticket.',
@@ -30,19 +33,24 @@ export default function TicketCard({ ticket }) {
     const { post, status } = ticket;
     const admits = status === 'valid' || status === 'used';
     const explanation = explain(ticket);
+    const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
 
     return (
         <Card flush>
-            <Picture media={post.cover} category={post.venue.category} seed={post.venueId} style={styles.picture} />
+            {hasRoom && (
+                <Picture media={post.cover} category={post.venue.category} seed={post.venueId} style={styles.picture} />
+            )}
             <View style={styles.body}>
                 <View style={layout.tight}>
                     <View style={layout.between}>
-                        <Text variant="heading" role="heading" aria-level={2} style={layout.shrink}>
+                        <Text variant="heading" role="heading" aria-level={2} numberOfLines={3} style={layout.shrink}>
                             {post.title}
                         </Text>
                         <TicketBadge ticket={ticket} />
                     </View>
-                    <Text variant="meta">{joinFacts(post.venue.name, post.venue.area, ticket.typeName)}</Text>
+                    <Text variant="meta" numberOfLines={3}>
+                        {joinFacts(post.venue.name, post.venue.area, ticket.typeName)}
+                    </Text>
                 </View>
                 {explanation ? <Note tone={admits ? 'info' : 'warning'}>{explanation}</Note> : null}
                 {admits && (

@@ -19,7 +19,9 @@ export default function TicketRow({ ticket }) {
             <Text variant="meta" color="onChip">
                 {formatDay(post.startsLocal)}, {formatTime(post.startsLocal)}
             </Text>
-            <Text variant="meta">{joinFacts(countOf(ticket.qty, 'ticket'), post.venue.name)}</Text>
+            <Text variant="meta" numberOfLines={2}>
+                {joinFacts(countOf(ticket.qty, 'ticket'), post.venue.name)}
+            </Text>
         </PostLine>
     );
 }

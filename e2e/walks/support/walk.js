@@ -29,6 +29,13 @@ async function openOnServerTime({ path = '/', ...options }) {
     return page;
 }
 
+/** Runs in the page. A spinner's animation never ends, so it is not waited for. */
+const picturesAreIn = () =>
+    [...document.images].every((image) => image.complete || image.loading === 'lazy') &&
+    document
+        .getAnimations()
+        .every(({ playState, effect }) => playState !== 'running' || effect.getTiming().iterations > 1);
+
 /**
  * Runs `steps` as four tests: on the demo and on imported Barcelona, at both phone sizes. They share one server, and
  * start a little after 20:00 whatever the real hour. `steps` is given node's test context second, and first:
@@ -50,7 +57,10 @@ export function walk(name, steps) {
                         city,
                         places: await load(city),
                         open: (options) => openOnServerTime({ city: city.id, viewport, ...options }),
-                        snap: (page, step) => snap(page, `${prefix} ${String(++shots).padStart(2, '0')} ${step}`),
+                        async snap(page, step) {
+                            await page.waitForFunction(picturesAreIn);
+                            await snap(page, `${prefix} ${String(++shots).padStart(2, '0')} ${step}`);
+                        },
                     };
                     await steps(run, context);
                 });
