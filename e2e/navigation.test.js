@@ -139,6 +139,7 @@ test('sheets and dialogs take focus, keep it, close on Escape and give it back',
     await page.keyboard.press('Escape');
     await comeToRest(page);
     assert.ok(await hasFocus(dialog(page, 'Discard your changes?')));
+    assert.ok(!(await hasFocus(button(page, 'Discard'))));
     await page.keyboard.press('Escape');
     await closed(page, 'Discard your changes?');
     await comeToRest(page);

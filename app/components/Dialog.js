@@ -22,7 +22,8 @@ export default function Dialog() {
                 style={styles.scrim}
                 contentContainerStyle={[styles.centre, { paddingVertical: Math.max(top, bottom) + space.xxl }]}
             >
-                <Card style={styles.card}>
+                {/* It takes the first focus, or a stray Enter would press the destructive button. */}
+                <Card tabIndex={-1} style={styles.card}>
                     <Text variant="heading" role="heading" aria-level={2}>
                         {title}
                     </Text>
@@ -40,5 +41,5 @@ export default function Dialog() {
 const styles = StyleSheet.create({
     scrim: { backgroundColor: colors.scrim },
     centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xxl },
-    card: { width: '100%', maxWidth: 360, padding: space.xl },
+    card: { width: '100%', maxWidth: 360, padding: space.xl, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -14,7 +14,7 @@ export function useFieldInView({ ref: givenRef, covered = 0 }) {
     const ref = givenRef ?? ownRef;
     const innerViewRef = useRef(null);
     const offset = useRef(0);
-    if (Platform.OS === 'web') return { style: { scrollPaddingBottom: covered } };
+    if (Platform.OS === 'web') return { style: { scrollPaddingBottom: covered + MARGIN } };
 
     function onLayout({ nativeEvent: { layout } }) {
         // A field of some other view fails to be measured against this one, and is left alone.
