@@ -58,7 +58,9 @@ export function SessionProvider({ children }) {
     const session = useMemo(() => {
         const isSignedIn = token !== null;
         const user = (isSignedIn && me) || null;
-        return { token, isSignedIn, user, gate, beginSession, endSession, signOut };
+        // Signing out forgets the person, so one who is known without a token was signed out by the server.
+        const expiredUser = (!isSignedIn && me) || null;
+        return { token, isSignedIn, user, expiredUser, gate, beginSession, endSession, signOut };
     }, [token, me]);
 
     return <SessionContext value={session}>{isLoaded && !isRestoring ? children : null}</SessionContext>;

@@ -1,6 +1,6 @@
 import { useSession } from '../context/SessionContext';
 import { http } from '../services/http';
-import { queryClient } from '../services/queryClient';
+import { invalidate, queryClient } from '../services/queryClient';
 import { useWrite } from './useApi';
 
 const AUTH_PATHS = {
@@ -20,17 +20,34 @@ export function useAuth() {
     };
 }
 
-export const useUpdateProfile = (options) =>
-    useWrite((changes) => http.patch('/me', changes), {
+/** A write that meets a 401 is repeated after sign-in. One to `/me` must not land on somebody else's account. */
+function forThisPersonOnly() {
+    const currentId = () => queryClient.getQueryData(['me'])?.id;
+    const id = currentId();
+    return { mayRepeat: () => currentId() === id };
+}
+
+export const useUpdateProfile = () =>
+    useWrite((changes) => http.patch('/me', changes, forThisPersonOnly()), {
         onSuccess: (me) => queryClient.setQueryData(['me'], me),
         // The name and the photo show in reviews, comments and lists of people, so everything is stale.
         invalidates: [[]],
-        ...options,
+        quiet: true,
+    });
+
+/** Going public approves every waiting request, so `mayApprove(count)` is asked first, with a fresh count. */
+export const useSetPrivate = (mayApprove) =>
+    useWrite(async (isPrivate) => {
+        const options = forThisPersonOnly();
+        const waiting = isPrivate ? 0 : (await http.get('/me')).followRequestCount;
+        if (!options.mayRepeat() || (waiting > 0 && !(await mayApprove(waiting)))) return;
+        await http.patch('/me', { isPrivate }, options);
+        await invalidate([['me'], ['follows'], ['people']]);
     });
 
 export function useDeleteAccount() {
     const { endSession } = useSession();
-    return useWrite((query) => http.delete('/me', undefined, { query }), {
+    return useWrite((query) => http.delete('/me', undefined, { query, ...forThisPersonOnly() }), {
         onSuccess: endSession,
         success: 'Your account was deleted',
         quiet: true,

@@ -1,5 +1,5 @@
 import { http } from '../services/http';
-import { useApiQuery, usePagedQuery, useWrite } from './useApi';
+import { useApiQuery, useWrite } from './useApi';
 import { useDebounced } from './useDebounced';
 
 const MIN_NAME_LENGTH = 3;
@@ -18,8 +18,3 @@ export function useClaimablePlaces(city, typedName) {
 
 export const useClaimPlace = (id) =>
     useWrite((claim) => http.post(`/venues/${id}/claims`, claim), { invalidates: [['place', id]], quiet: true });
-
-export const usePendingClaims = () => usePagedQuery(['claims'], '/claims');
-
-export const useDecideClaim = (id) =>
-    useWrite((verdict) => http.post(`/claims/${id}/${verdict}`), { invalidates: [['claims'], ['place']] });

@@ -34,12 +34,3 @@ export const useChangeRelation = (personId) =>
     useWrite((change) => CHANGES[change](personId).then(() => invalidate(PEOPLE)), {
         invalidates: SEEN_THROUGH_PEOPLE,
     });
-
-/** Going public approves every waiting request, so `mayApprove(count)` is asked first, with a fresh count. */
-export const useSetPrivate = (mayApprove) =>
-    useWrite(async (isPrivate) => {
-        const waiting = isPrivate ? 0 : (await http.get('/me')).followRequestCount;
-        if (waiting > 0 && !(await mayApprove(waiting))) return;
-        await http.patch('/me', { isPrivate });
-        await invalidate(PEOPLE);
-    });

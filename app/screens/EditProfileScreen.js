@@ -20,7 +20,7 @@ function toValues({ displayName, handle, bio, city, avatarUrl }) {
 }
 
 export default function EditProfileScreen({ navigation }) {
-    const update = useUpdateProfile({ quiet: true });
+    const update = useUpdateProfile();
 
     async function handleSubmit({ photos: [photo], ...changes }) {
         await update.mutateAsync(photo?.id === PRESENT_PHOTO ? changes : { ...changes, avatarId: photo?.id ?? null });

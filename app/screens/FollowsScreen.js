@@ -30,7 +30,11 @@ const LISTS = [
         value: 'following',
         label: 'Following',
         Row: FolloweeRow,
-        empty: { title: 'You follow nobody yet', message: 'Follow friends to see where they are going.' },
+        empty: {
+            title: 'You follow nobody yet',
+            message: 'Follow friends to see where they are going.',
+            action: 'Find friends',
+        },
     },
     {
         value: 'requests',
@@ -43,7 +47,8 @@ const LISTS = [
 export default function FollowsScreen({ navigation, route }) {
     const { value, Row, empty } = LISTS.find((list) => list.value === route.params?.list) ?? LISTS[0];
     const query = useFollows(value);
-    const find = <IconButton icon={UserPlus} label="Find people" onPress={() => navigation.navigate('FindPeople')} />;
+    const handleFind = () => navigation.navigate('FindPeople');
+    const find = <IconButton icon={UserPlus} label="Find people" onPress={handleFind} />;
 
     return (
         <Screen title="Your people" right={find} scroll={false}>
@@ -51,7 +56,7 @@ export default function FollowsScreen({ navigation, route }) {
             <PagedList
                 key={value}
                 query={query}
-                empty={<EmptyState icon={Users} {...empty} />}
+                empty={<EmptyState icon={Users} {...empty} onAction={handleFind} />}
                 renderItem={({ item }) => <Row key={item.id} person={item} />}
             />
         </Screen>

@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
 import EmptyState from '../components/EmptyState';
 import MemberScreen from '../components/MemberScreen';
+import ClaimQueue from '../components/moderation/ClaimQueue';
 import ReportQueue from '../components/moderation/ReportQueue';
 import VenueVerification from '../components/moderation/VenueVerification';
-import ClaimQueue from '../components/places/ClaimQueue';
 import Screen from '../components/Screen';
 import Segments from '../components/Segments';
 
@@ -15,9 +14,8 @@ const QUEUES = [
     { value: 'venues', label: 'Venues', Queue: VenueVerification },
 ];
 
-export default function OperatorScreen() {
-    const [shown, setShown] = useState('reports');
-    const { Queue } = QUEUES.find((queue) => queue.value === shown);
+export default function OperatorScreen({ navigation, route }) {
+    const { value, Queue } = QUEUES.find((queue) => queue.value === route.params?.queue) ?? QUEUES[0];
 
     return (
         <MemberScreen title={TITLE}>
@@ -25,7 +23,11 @@ export default function OperatorScreen() {
                 <Screen title={TITLE} scroll={false}>
                     {isOperator ? (
                         <>
-                            <Segments options={QUEUES} value={shown} onChange={setShown} />
+                            <Segments
+                                options={QUEUES}
+                                value={value}
+                                onChange={(queue) => navigation.setParams({ queue })}
+                            />
                             <Queue />
                         </>
                     ) : (

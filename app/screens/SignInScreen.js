@@ -5,6 +5,7 @@ import CodeFlow from '../components/accounts/CodeFlow';
 import DemoAccounts from '../components/accounts/DemoAccounts';
 import EmailForm from '../components/accounts/EmailForm';
 import Button from '../components/Button';
+import Note from '../components/Note';
 import Screen from '../components/Screen';
 import Segments from '../components/Segments';
 import Text from '../components/Text';
@@ -18,10 +19,10 @@ const MODES = [
 ];
 
 export default function SignInScreen({ navigation, route }) {
-    const { isSignedIn } = useSession();
+    const { isSignedIn, expiredUser } = useSession();
     const { phoneSignIn: canSendCodes } = useConfig();
     const [mode, setMode] = useState(route.params?.mode === 'signIn' ? 'signIn' : 'signUp');
-    const [byPhone, setByPhone] = useState(false);
+    const [byPhone, setByPhone] = useState(mode === 'signIn' && Boolean(expiredUser?.phone));
     const [forgottenEmail, setForgottenEmail] = useState(null);
     const isNew = mode === 'signUp';
 
@@ -33,7 +34,7 @@ export default function SignInScreen({ navigation, route }) {
 
     if (forgottenEmail !== null) {
         return (
-            <Screen title="Reset your password">
+            <Screen title="Reset your password" subtitle="With a code sent to your email">
                 <CodeFlow kind="reset" known={{ email: forgottenEmail }} />
                 <Button variant="link" title="I remember it" onPress={() => setForgottenEmail(null)} />
             </Screen>
@@ -43,7 +44,8 @@ export default function SignInScreen({ navigation, route }) {
     return (
         <Screen title={isNew ? 'Create your account' : 'Welcome back'} subtitle="To save, reserve and buy">
             <Segments options={MODES} value={mode} onChange={setMode} />
-            {byPhone ? (
+            {expiredUser && !isNew && <Note>Your session has ended. Sign in to carry on.</Note>}
+            {byPhone && canSendCodes ? (
                 <CodeFlow key={mode} kind={isNew ? 'phoneSignUp' : 'phoneSignIn'} />
             ) : (
                 <EmailForm isNew={isNew} onForgot={canSendCodes && setForgottenEmail} />

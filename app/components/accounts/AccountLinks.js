@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Gavel from 'lucide-react-native/icons/gavel';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
@@ -8,7 +9,7 @@ import { useSession } from '../../context/SessionContext';
 import { openScreen } from '../../services/navigation';
 import ListRow from '../ListRow';
 import SectionHeading from '../SectionHeading';
-import PrivacySwitch from '../social/PrivacySwitch';
+import PrivacySwitch from './PrivacySwitch';
 
 const SIGN_OUT_QUESTION = {
     title: 'Sign out?',
@@ -24,6 +25,7 @@ export default function AccountLinks({ user }) {
         <View>
             <SectionHeading title="Account" />
             <PrivacySwitch user={user} />
+            <ListRow icon={Ban} title="Blocked people" onPress={() => openScreen('Blocked')} />
             <ListRow
                 icon={Store}
                 title="Add your venue"

@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../hooks/useAccount';
 import { useWrite } from '../../hooks/useApi';
 import { useConfig } from '../../hooks/useConfig';
+import { layout } from '../../styles';
 import Button from '../Button';
 import Form from '../Form';
 import FormField from '../FormField';
@@ -30,8 +32,14 @@ export default function CodeForm({ flow, request, onBack }) {
             />
             {flow.setsPassword && <FormField {...FIELDS.newPassword} label="New password" last />}
             <SubmitButton title={flow.setsPassword ? 'Set password and sign in' : 'Continue'} />
-            <Button variant="link" title="Send a new code" busy={resend.isPending} onPress={resend.mutate} />
-            <Button variant="link" title={flow.backTitle} onPress={onBack} />
+            <View style={[layout.wrap, styles.links]}>
+                <Button variant="link" title="Send a new code" busy={resend.isPending} onPress={resend.mutate} />
+                <Button variant="link" title={flow.backTitle} onPress={onBack} />
+            </View>
         </Form>
     );
 }
+
+const styles = StyleSheet.create({
+    links: { justifyContent: 'space-around' },
+});

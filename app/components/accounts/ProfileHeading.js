@@ -5,7 +5,7 @@ import { joinFacts } from '../../utils/words';
 import Avatar from '../Avatar';
 import Text from '../Text';
 
-export default function ProfileHeading({ person, right }) {
+export default function ProfileHeading({ person }) {
     return (
         <>
             <View style={styles.identity}>
@@ -14,7 +14,6 @@ export default function ProfileHeading({ person, right }) {
                     <Text variant="title">{person.displayName}</Text>
                     <Text variant="meta">{joinFacts(`@${person.handle}`, findCity(person.city)?.name)}</Text>
                 </View>
-                {right}
             </View>
             {person.bio ? <Text>{person.bio}</Text> : null}
         </>

@@ -1,5 +1,5 @@
 import { REPORT_REASONS } from '@city-plans/rules/moderation/schemas.js';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { useDecideReport } from '../../hooks/useModeration';
 import { openScreen } from '../../services/navigation';
@@ -30,10 +30,8 @@ export default function ReportCard({ report }) {
 
     return (
         <Card>
-            <View style={layout.between}>
-                <Text variant="label" style={layout.fill}>
-                    {joinFacts(words.noun, formatAgo(report.createdAt))}
-                </Text>
+            <View style={[layout.wrap, styles.heading]}>
+                <Text variant="label">{joinFacts(words.noun, formatAgo(report.createdAt))}</Text>
                 <Badge title={REPORT_REASONS[report.reason]} tone="danger" />
             </View>
             {target ? (
@@ -59,3 +57,7 @@ export default function ReportCard({ report }) {
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    heading: { justifyContent: 'space-between' },
+});

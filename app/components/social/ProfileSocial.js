@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import { StyleSheet, View } from 'react-native';
 import { useSaves } from '../../hooks/useMarks';
 import { useFollows } from '../../hooks/usePeople';
+import { layout, space } from '../../styles';
 import Button from '../Button';
 import AchievementGrid from './AchievementGrid';
 import FollowCounts from './FollowCounts';
@@ -15,17 +16,23 @@ export default function ProfileSocial({ user }) {
     const saves = useSaves();
     const requests = useFollows('requests', { enabled: user.followRequestCount > 0 });
     const openFollows = (list) => navigation.navigate('Follows', { list });
+    const shortcut = (title, screen) => (
+        <Button
+            variant="secondary"
+            small
+            title={title}
+            onPress={() => navigation.navigate(screen)}
+            style={styles.action}
+        />
+    );
 
     return (
         <>
             <FollowCounts person={user} onOpen={openFollows} />
-            <Button
-                variant="secondary"
-                small
-                icon={UserPlus}
-                title="Find people"
-                onPress={() => navigation.navigate('FindPeople')}
-            />
+            <View style={[layout.wrap, styles.actions]}>
+                {shortcut('Edit profile', 'EditProfile')}
+                {shortcut('Find people', 'FindPeople')}
+            </View>
             {user.followRequestCount > 0 && (
                 <Shelf
                     title="Follow requests"
@@ -49,3 +56,8 @@ export default function ProfileSocial({ user }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    actions: { gap: space.md },
+    action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,23 +1,21 @@
-import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
-import { useChangeRelation } from '../../hooks/usePeople';
-import { layout } from '../../styles';
-import IconButton from '../IconButton';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles';
 import PersonRow from './PersonRow';
 import RelationButton from './RelationButton';
 
 export default function RequestRow({ person }) {
-    const { mutate, isPending } = useChangeRelation(person.id);
-    const answers = (
-        <View style={layout.row}>
-            <RelationButton person={person} change="approve" title="Approve" variant="primary" />
-            <IconButton
-                icon={X}
-                label={`Decline ${person.displayName}`}
-                disabled={isPending}
-                onPress={() => mutate('decline')}
-            />
+    const answer = { person, style: layout.fill };
+    return (
+        <View style={[layout.divider, styles.request]}>
+            <PersonRow person={person} divider={false} />
+            <View style={layout.row}>
+                <RelationButton {...answer} change="decline" title="Decline" />
+                <RelationButton {...answer} change="approve" title="Approve" variant="primary" />
+            </View>
         </View>
     );
-    return <PersonRow person={person} right={answers} />;
 }
+
+const styles = StyleSheet.create({
+    request: { paddingBottom: space.md },
+});

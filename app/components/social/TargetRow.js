@@ -12,6 +12,7 @@ export default function TargetRow({ target, subtitle, right }) {
         <ListRow
             title={title}
             subtitle={subtitle}
+            lines={2}
             left={<Picture media={cover} category={category} seed={venueId} size="thumb" style={styles.picture} />}
             right={right}
             onPress={() => navigation.push(targetType === 'venue' ? 'Place' : 'Post', { id: targetId })}

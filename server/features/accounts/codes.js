@@ -80,3 +80,6 @@ export async function redeemCode(ctx, destination, code) {
         .executeTakeFirst();
     if (!used) throw wrongCode();
 }
+
+export const forgetCode = ({ db }, destination) =>
+    db.deleteFrom('codes').where('destination', '=', destination).execute();

@@ -1,10 +1,12 @@
 import { amongIds, inTransaction } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
+import { attachUploads } from '../media/service.js';
 import { removeNoticesAbout } from '../notices/service.js';
 import { forgetGuest, hasUpcomingReservations } from '../reservations/service.js';
 import { forgetReviewer } from '../reviews/service.js';
 import { forgetBuyer, hasUnsettledTickets } from '../tickets/service.js';
 import { hideVenue } from '../venues/service.js';
+import { forgetCode } from './codes.js';
 import { endAllSessions } from './sessions.js';
 
 async function closeVenues(ctx, ownerId) {
@@ -35,12 +37,9 @@ export const deleteAccount = (outerCtx, userId, choices) =>
         await forgetBuyer(ctx, userId);
         await removeNoticesAbout(ctx, userId);
         await forgetReviewer(ctx, userId, choices);
+        await attachUploads(ctx, { id: userId }, 'avatar', userId, []);
         await endAllSessions(ctx, userId);
 
         const user = await ctx.db.deleteFrom('users').where('id', '=', userId).returningAll().executeTakeFirst();
-        if (user)
-            await ctx.db
-                .deleteFrom('codes')
-                .where('destination', '=', user.email ?? user.phone)
-                .execute();
+        if (user) await forgetCode(ctx, user.email ?? user.phone);
     });

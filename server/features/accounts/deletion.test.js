@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { enter } from '../../demo/apiClient.js';
+import { drawPicture } from '../../demo/art/index.js';
 import { publishEvent } from '../../testing/events.js';
 import { hireDoorStaff } from '../../testing/staff.js';
 import { useTestServer } from '../../testing/testServer.js';
@@ -38,7 +39,9 @@ test('a deleted member leaves no trace, while the venue keeps its records', asyn
     const { owner, venue } = await openBusiness();
     const event = await publishEvent(server, owner, venue);
     const zoe = await hireDoorStaff(server, owner, await server.openVenue(owner));
-    const { handle, email } = await zoe.patch('/me', { displayName: 'Zoraida Quintanar', handle: 'zoraq' });
+    const photo = await zoe.upload('/media', await drawPicture({ category: 'cafe', seed: 1 }), 'me.jpg');
+    const profile = { displayName: 'Zoraida Quintanar', handle: 'zoraq', avatarId: photo.id };
+    const { handle, email, avatarUrl } = await zoe.patch('/me', profile);
     await owner.patch('/me', { isPrivate: true });
 
     await zoe.post('/follows', { followeeId: owner.id });
@@ -65,6 +68,8 @@ test('a deleted member leaves no trace, while the venue keeps its records', asyn
     assert.equal((await event.stock()).remaining, 8);
     assert.equal((await rowOf('reservations', reservation.id)).status, 'cancelled');
     assert.match((await owner.get('/notices')).items[0].title, /cancel/i);
+    await server.runJobs();
+    await assert.rejects(server.guest.get(avatarUrl), { status: 404 });
     await server.guest.post('/auth/signup', { displayName: 'Someone New', email, password: 'a long password' });
 });
 

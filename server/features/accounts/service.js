@@ -12,7 +12,7 @@ export async function makeOperator({ db }, email) {
     return changed.length > 0;
 }
 
-/** Signs the person out everywhere and keeps them out. What they wrote and bought stays. */
+/** Signs the person out everywhere and keeps them out, and hides their profile. What they wrote and bought stays. */
 export async function suspendAccount(ctx, userId) {
     const user = await ctx.db
         .updateTable('users')

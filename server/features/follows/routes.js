@@ -1,7 +1,7 @@
 import { id, paging } from '@city-plans/rules/fields.js';
 import * as yup from 'yup';
 import { member } from '../../http/access.js';
-import { object, page, person, string } from '../../http/shapes.js';
+import { instant, object, page, person, string } from '../../http/shapes.js';
 import { followablePerson } from '../people/person.js';
 import {
     approveRequest,
@@ -14,7 +14,7 @@ import {
     unblock,
 } from './service.js';
 
-const followState = object({ status: string });
+const followState = object({ followerId: string, followeeId: string, status: string, createdAt: instant });
 
 export default [
     {

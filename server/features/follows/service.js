@@ -25,6 +25,8 @@ export const FOLLOW_LISTS = Object.keys(LISTS);
 
 const matching = (columns) => (where) => where.and(columns);
 
+const findFollow = (db, pair) => db.selectFrom('follows').selectAll().where(matching(pair)).executeTakeFirst();
+
 export const listFollows = ({ db }, user, { list, ...paging }) =>
     selectPage(
         db
@@ -66,21 +68,18 @@ export function follow(outer, user, followeeId) {
     return inTransaction(outer, async (ctx) => {
         const followee = await lockWith(ctx, user, followeeId);
         if (await areBlocked(ctx, user.id, followeeId)) throw notFound('person');
-        const existing = await ctx.db.selectFrom('follows').select('status').where(matching(pair)).executeTakeFirst();
+        const existing = await findFollow(ctx.db, pair);
         if (existing) return existing;
 
         await spendAllowance(ctx, NEW_FOLLOWS, user.id);
-        const status = followee.isPrivate ? 'pending' : 'active';
-        await ctx.db
-            .insertInto('follows')
-            .values({ ...pair, status, createdAt: ctx.now })
-            .execute();
+        const added = { ...pair, status: followee.isPrivate ? 'pending' : 'active', createdAt: ctx.now };
+        await ctx.db.insertInto('follows').values(added).execute();
         await publish(ctx, [followeeId], followee.isPrivate ? 'follow.requested' : 'follow.updated', pair);
         if (followee.isPrivate) {
             const link = { screen: 'Follows', params: { list: 'requests' }, about: user.id };
             await notify(ctx, followeeId, 'Follow request', `${user.displayName} would like to follow you.`, link);
         }
-        return { status };
+        return added;
     });
 }
 
@@ -102,7 +101,7 @@ export const approveRequest = (outer, user, followerId) =>
         const [approvedId] = await activateRequests(ctx, pair);
         const link = { screen: 'User', params: { id: user.id }, about: user.id };
         await notify(ctx, approvedId, 'Request approved', `You now follow ${user.displayName}.`, link);
-        const standing = await ctx.db.selectFrom('follows').select('status').where(matching(pair)).executeTakeFirst();
+        const standing = await findFollow(ctx.db, pair);
         if (!standing) throw notFound('request');
         return standing;
     });

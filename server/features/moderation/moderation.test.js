@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
+import { addImportedPlace } from '../../testing/importedPlace.js';
 import { useTestServer } from '../../testing/testServer.js';
 import { makeOperator } from '../accounts/service.js';
 
@@ -49,16 +50,22 @@ test('a comment stays when its report is dismissed, and goes when one is upheld'
     assert.equal(await shown(), 0);
 });
 
-test('a suspended person is kept out until reinstated', async () => {
-    const { author, report } = await scene();
+test('a suspended person is kept out, and their profile hidden, until reinstated', async () => {
+    const { author, reader, report } = await scene();
     const signIn = () => server.guest.post('/auth/signin', { email: author.email, password: author.password });
     const waiting = await report('user', author.id);
 
     await waiting.decide('uphold');
     await assert.rejects(author.get('/me'), { status: 401 });
     await assert.rejects(signIn(), { status: 403, code: 'suspended' });
+    await assert.rejects(reader.get(`/users/${author.id}`), { status: 404 });
+    assert.deepEqual(
+        (await reader.get('/users', { q: author.handle })).items.filter(({ id }) => id === author.id),
+        [],
+    );
     await waiting.decide('undo');
     await signIn();
+    await reader.get(`/users/${author.id}`);
 });
 
 test('an operator cannot be suspended', async () => {
@@ -100,4 +107,80 @@ test('an operator finds a venue and verifies it, and its owner is told once', as
 
     await operator.put(path, { verified: false });
     assert.equal((await find())[0].verifiedAt, null);
+});
+
+describe('two operators at once', () => {
+    /** Each of two operators posts to one of `paths`. Exactly one must get through; gives which. */
+    async function race(paths, refusal) {
+        const operators = await Promise.all(['Olga', 'Omar'].map(server.signUp));
+        for (const { email } of operators) await makeOperator(server.ctx(), email);
+        const outcomes = await Promise.allSettled(paths.map((path, index) => operators[index].post(path)));
+        assert.deepEqual(
+            outcomes.flatMap(({ reason }) => reason?.code ?? []),
+            [refusal],
+        );
+        return outcomes.findIndex(({ status }) => status === 'fulfilled');
+    }
+
+    async function claimedPlace(...names) {
+        const place = await addImportedPlace(server, { name: `Bodega ${randomUUID()}` });
+        const claims = [];
+        for (const claimant of await Promise.all(names.map(server.signUp))) {
+            const { id } = await claimant.post(`/venues/${place.id}/claims`, {
+                evidence: 'My name is on the licence.',
+            });
+            const titles = async () => (await claimant.get('/notices')).items.map(({ title }) => title);
+            const outcome = async () => [(await claimant.get('/me')).role, ...(await titles())];
+            claims.push({ path: `/claims/${id}`, outcome });
+        }
+        return claims;
+    }
+
+    const APPROVED = ['business', 'Claim approved'];
+    const DECLINED = ['member', 'Claim declined'];
+
+    for (const decisions of [
+        ['uphold', 'dismiss'],
+        ['dismiss', 'uphold'],
+        ['uphold', 'uphold'],
+    ]) {
+        test(`${decisions.join(' and ')} reports of one review: one decision stands`, async () => {
+            const { owner, author, venue, listed, report } = await scene();
+            const review = await author.post('/reviews', { venueId: venue.id, stars: 1, text: 'Buy cheap watches' });
+            await report('review', review.id);
+            await report('review', review.id, owner);
+            const paths = (await listed(review.id)).map(({ id }, index) => `/reports/${id}/${decisions[index]}`);
+
+            const winner = decisions[await race(paths, 'report_settled')];
+            assert.equal((await server.guest.get(`/venues/${venue.id}`)).ratingCount, winner === 'uphold' ? 0 : 1);
+            assert.deepEqual(await listed(review.id), []);
+        });
+    }
+
+    for (const decisions of [
+        ['approve', 'decline'],
+        ['decline', 'approve'],
+        ['approve', 'approve'],
+    ]) {
+        test(`${decisions.join(' and ')} one claim: the claimant hears one answer`, async () => {
+            const [{ path, outcome }] = await claimedPlace('Carmen');
+            const winner =
+                decisions[
+                    await race(
+                        decisions.map((decision) => `${path}/${decision}`),
+                        'claim_decided',
+                    )
+                ];
+            assert.deepEqual(await outcome(), winner === 'approve' ? APPROVED : DECLINED);
+        });
+    }
+
+    test('approve rival claims: the place gets one owner', async () => {
+        const claims = await claimedPlace('Carmen', 'Ramón');
+        const winner = await race(
+            claims.map(({ path }) => `${path}/approve`),
+            'claim_decided',
+        );
+        assert.deepEqual([await claims[winner].outcome(), await claims[1 - winner].outcome()], [APPROVED, DECLINED]);
+    });
 });

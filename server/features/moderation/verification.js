@@ -1,5 +1,6 @@
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
+import { lockRow } from '../../db/lockRow.js';
 import { selectPage } from '../../db/paging.js';
 import { inTransaction } from '../../db/sql.js';
 import { notFound } from '../../errors.js';
@@ -19,12 +20,7 @@ export function listOwnedVenues({ db }, { q, ...paging }) {
 
 export const setVerified = (outerCtx, id, verified) =>
     inTransaction(outerCtx, async (ctx) => {
-        const venue = await ctx.db
-            .selectFrom('venues')
-            .select(['name', 'ownerId', 'verifiedAt'])
-            .where('id', '=', id)
-            .forNoKeyUpdate()
-            .executeTakeFirst();
+        const venue = await lockRow(ctx, 'venues', id);
         if (!venue?.ownerId) throw notFound('venue');
         if (Boolean(venue.verifiedAt) === verified) return;
 

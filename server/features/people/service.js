@@ -41,6 +41,7 @@ export async function readProfile(ctx, viewer, userId) {
             sql`exists (select from blocks where blocker_id = ${viewerId} and blocked_id = users.id)`.as('isBlocked'),
         ])
         .where('id', '=', userId)
+        .where('suspendedAt', 'is', null)
         .executeTakeFirst();
     if (!profile?.isReachable && !profile?.isBlocked) throw notFound('person');
 
@@ -68,6 +69,7 @@ export async function findPeople({ db }, user, typed) {
         .select([...PERSON_COLUMNS, followStatusColumn(user.id)])
         .where('id', 'in', candidates)
         .where('id', '<>', user.id)
+        .where('suspendedAt', 'is', null)
         .where(isNotBlocked(user.id, 'users.id'))
         .orderBy(sql`handle = ${handle}`, 'desc')
         .orderBy('searchName')

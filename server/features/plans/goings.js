@@ -2,7 +2,7 @@ import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { PLAN_DAYS_AHEAD } from '@city-plans/rules/social/schemas.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, invalid } from '../../errors.js';
-import { toLocal, whenClockReaches } from '../../time/zone.js';
+import { toLocalDate, whenClockReaches } from '../../time/zone.js';
 import { awardAchievements } from '../achievements/service.js';
 import { recordInteraction, withdrawInteraction } from '../interactions/service.js';
 import { lockPeople } from '../people/person.js';
@@ -16,7 +16,7 @@ const NIGHT_ENDS = '06:00';
 
 /** The `date` and `endsAt` of a mark. With no date chosen, it is for the first day that it can be. */
 function whenOf({ kind, zone, startsLocal, endsAt: lastMoment }, chosen, now) {
-    const today = toLocal(now, zone).slice(0, 10);
+    const today = toLocalDate(now, zone);
     const firstDay = startsLocal?.slice(0, 10);
     if (kind === 'event') return { date: firstDay ?? today, endsAt: null };
 
@@ -24,7 +24,7 @@ function whenOf({ kind, zone, startsLocal, endsAt: lastMoment }, chosen, now) {
     if (date > addDays(today, PLAN_DAYS_AHEAD)) throw invalid('date', 'Choose a day within the next year.');
     const endsAt = whenClockReaches(`${addDays(date, 1)}T${NIGHT_ENDS}`, zone);
     if (endsAt <= now) throw invalid('date', 'That day has passed. Choose today or later.');
-    if (date < firstDay || (lastMoment && date > toLocal(lastMoment, zone).slice(0, 10))) {
+    if (date < firstDay || (lastMoment && date > toLocalDate(lastMoment, zone))) {
         throw invalid('date', "The offer doesn't run on that day.");
     }
     return { date, endsAt };

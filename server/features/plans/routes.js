@@ -52,7 +52,7 @@ export default [
         summary: 'Say that you are going to an event, or to a place or an offer on a date',
         access: member,
         body: goingInput,
-        returns: goingMark,
+        returns: extend(goingMark, { userId: string }),
         handler: (ctx, { user, body }) => markGoing(ctx, user, body),
     },
     {

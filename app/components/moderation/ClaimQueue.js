@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
-import { useDecideClaim, usePendingClaims } from '../../hooks/useClaims';
+import { useDecideClaim, usePendingClaims } from '../../hooks/useModeration';
 import { openScreen } from '../../services/navigation';
 import { layout, space } from '../../styles';
 import { formatAgo } from '../../utils/time';
