@@ -92,7 +92,8 @@ test('an owner of two venues runs each, and the tab stays at the one chosen', as
 
 test('a venue left at the map stays unlisted, and its owner can go on from the Business tab', async () => {
     const owner = await world.server.signUp('Olga');
-    const page = await world.open({ as: owner, path: '/app/new-venue' });
+    const page = await world.open({ as: owner, path: '/app/business' });
+    await press(page, 'Add your venue');
     const search = async () => (await world.server.guest.get('/venues', { city: 'madrid', q: 'Taberna' })).items;
     await fill(page, { 'Venue name': 'Taberna Tres', Address: 'Calle Mayor 3' });
     await press(page, 'Bar', 'Continue to the map');
@@ -146,4 +147,14 @@ test("a door refuses another venue's ticket, and stops once its owner removes th
     await press(office, 'Remove Door Person', 'Remove');
     await see(office, 'No door staff yet');
     await checkCode(door, ours.qrToken, 'You are not on this door');
+});
+
+test("a link to a draft offers sign-in, and then opens for the venue's owner", async () => {
+    const owner = await world.server.signUp('Olga');
+    const draft = await publishEvent(world.server, owner, await world.server.openVenue(owner), { status: 'draft' });
+    const page = await world.open({ path: `/app/post/${draft.id}/manage` });
+    await press(page, 'Sign in');
+    await fill(page, { Email: owner.email, Password: 'a long password' });
+    await press(page, 'Sign in');
+    await see(page, 'Manage event');
 });

@@ -11,8 +11,6 @@ const OUT_OF_SIGHT_MS = 3000;
 
 export const useDoorEvents = (venueId) =>
     useApiQuery(['door', 'events', venueId], `/venues/${venueId}/door-events`, {
-        // Hours may pass between opening the scanner with a signal and needing it without one.
-        gcTime: Infinity,
         meta: { persist: true },
         staleTime: 0,
         refetchInterval: ({ state }) => state.data?.items.length === 0 && REFRESH_MS,

@@ -1,17 +1,32 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
 import { useEffect } from 'react';
 import OwnerHome from '../components/business/OwnerHome';
 import Chip from '../components/Chip';
 import ChipRow from '../components/ChipRow';
 import DoorHome from '../components/door/DoorHome';
+import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
+import MemberScreen from '../components/MemberScreen';
 import Screen from '../components/Screen';
-import { useSession } from '../context/SessionContext';
 import { usePreference } from '../hooks/usePreference';
 import { accountKey } from '../services/storage';
 
+const INVITATION = {
+    icon: Store,
+    title: 'Run your venue here',
+    message: 'Take reservations, post offers and sell tickets. It is free to start.',
+};
+
 export default function BusinessScreen({ navigation, route }) {
-    const venues = useSession().user?.venues ?? [];
+    return (
+        <MemberScreen title="Business" invitation={INVITATION}>
+            {({ venues }) => <VenueHome navigation={navigation} route={route} venues={venues} />}
+        </MemberScreen>
+    );
+}
+
+function VenueHome({ navigation, route, venues }) {
     const [chosenId, choose, isLoaded] = usePreference(accountKey('businessVenue'));
     const venue = venues.find(({ id }) => id === chosenId) ?? venues[0];
 
@@ -23,12 +38,17 @@ export default function BusinessScreen({ navigation, route }) {
         navigation.setParams({ venueId: undefined });
     }, [askedId, choose, navigation]);
 
-    if (!venue || !isLoaded) return <Screen title="Business" />;
+    const addVenue = () => navigation.navigate('NewVenue');
+    if (!venue || !isLoaded) {
+        return (
+            <Screen title="Business">
+                {isLoaded && <EmptyState {...INVITATION} action="Add your venue" onAction={addVenue} />}
+            </Screen>
+        );
+    }
 
     const isOwner = venue.role === 'owner';
-    const add = isOwner && (
-        <IconButton icon={Plus} label="Add a venue" onPress={() => navigation.navigate('NewVenue')} />
-    );
+    const add = isOwner && <IconButton icon={Plus} label="Add a venue" onPress={addVenue} />;
 
     return (
         <Screen title="Business" right={add}>

@@ -4,6 +4,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionBar from '../components/ActionBar';
+import OwnedVenue from '../components/business/OwnedVenue';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
@@ -20,7 +21,15 @@ import { hasCameraButton } from '../services/mediaPicker';
 import { layout } from '../styles';
 
 export default function VenueMediaScreen({ route }) {
-    const { query, uploader, move, remove } = useGallery(route.params.venueId);
+    return (
+        <OwnedVenue venueId={route.params.venueId} title="Photos and videos">
+            {(venue) => <GalleryEditor venueId={venue.id} />}
+        </OwnedVenue>
+    );
+}
+
+function GalleryEditor({ venueId }) {
+    const { query, uploader, move, remove } = useGallery(venueId);
     const confirm = useConfirm();
     const scroller = useRef(null);
     const [viewed, setViewed] = useState(null);
