@@ -50,13 +50,17 @@ class Crash extends Error {}
 /** A context in which the process dies just before its statement number `statements + 1`. */
 export function dyingAfter(ctx, statements) {
     let left = statements;
+    function spend(statement) {
+        if (left-- <= 0) throw new Crash();
+        return statement;
+    }
     const db = ctx.db.withPlugin({
-        transformQuery({ node }) {
-            if (left-- <= 0) throw new Crash();
-            return node;
-        },
+        transformQuery: ({ node }) => spend(node),
         transformResult: async ({ result }) => result,
     });
+    // A statement that was compiled earlier does not pass the plugin.
+    const execute = db.executeQuery.bind(db);
+    db.executeQuery = async (query) => execute(spend(query));
     return { ...ctx, db };
 }
 

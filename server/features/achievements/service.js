@@ -1,5 +1,6 @@
 import { ACHIEVEMENTS } from '@city-plans/rules/social/achievements.js';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { inTransaction } from '../../db/sql.js';
 import { notify } from '../notices/service.js';
 
@@ -19,24 +20,30 @@ const COUNTS = {
 
 const COUNTS_MOVED_BY = { review: ['reviews'], going: ['places', 'plans', 'nights'], booking: ['places'] };
 
-/** Awards, with a notice, whatever a `review`, a `going` or a `booking` has just earned. Usually one query. */
-export async function awardAchievements(outer, userId, deed) {
-    if (!userId) return;
-    const inReach = ACHIEVEMENTS.filter(({ counts }) => COUNTS_MOVED_BY[deed].includes(counts));
-    const reached = inReach.map(
+const inReachOf = (deed) => ACHIEVEMENTS.filter(({ counts }) => COUNTS_MOVED_BY[deed].includes(counts));
+
+function newlyEarned({ userId, now }, deed) {
+    const reached = inReachOf(deed).map(
         ({ code, counts, goal }) => sql`
-            select ${userId}::uuid, ${sql.lit(code)}, ${outer.now}::timestamptz
+            select ${userId}::uuid, ${sql.lit(code)}, ${now}::timestamptz
             where not exists (select from achievements where user_id = ${userId} and code = ${sql.lit(code)})
                 and (${COUNTS[counts](userId)}) >= ${sql.lit(goal)}`,
     );
-    const earned = sql.join(reached, sql` union all `);
+    return sql.join(reached, sql` union all `);
+}
+
+const findEarned = compiledOnce((_db, given, deed) => newlyEarned(given, deed));
+
+/** Awards, with a notice, whatever a `review`, a `going` or a `booking` has just earned. Usually one query. */
+export async function awardAchievements(outer, userId, deed) {
+    const given = { userId, now: outer.now };
     // Most deeds earn nothing, and in a ticket rush that must not cost a transaction.
-    if ((await earned.execute(outer.db)).rows.length === 0) return;
+    if (!userId || (await findEarned(outer.db, given, deed)).length === 0) return;
     await inTransaction(outer, async (ctx) => {
         const { rows } = await sql`
-            insert into achievements (user_id, code, earned_at) ${earned}
+            insert into achievements (user_id, code, earned_at) ${newlyEarned(given, deed)}
             on conflict do nothing returning code`.execute(ctx.db);
-        for (const { title, task } of inReach.filter(({ code }) => rows.some((row) => row.code === code))) {
+        for (const { title, task } of ACHIEVEMENTS.filter(({ code }) => rows.some((row) => row.code === code))) {
             await notify(ctx, userId, `Achievement earned: ${title}`, `${task}: done.`, { screen: 'Profile' });
         }
     });

@@ -5,7 +5,6 @@ import { spendAllowance } from '../../db/allowances.js';
 import { selectPage } from '../../db/paging.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict } from '../../errors.js';
-import { boolean } from '../../http/shapes.js';
 import { notify } from '../notices/service.js';
 import { removeReview } from '../reviews/service.js';
 import { toVenueCard, VENUE_CARD_COLUMNS } from '../venues/card.js';
@@ -35,14 +34,9 @@ export async function findClaimable({ db, now }, { city, name }) {
 
 const pendingClaims = (db) => db.selectFrom('claims').where('claims.status', '=', sql.lit('pending'));
 
-export const placePart = {
-    shape: { isClaimPending: boolean },
-    async read({ db }, venue, viewer) {
-        if (venue.ownerId || !viewer) return { isClaimPending: false };
-        const own = pendingClaims(db).select('id').where('venueId', '=', venue.id).where('userId', '=', viewer.id);
-        return { isClaimPending: Boolean(await own.executeTakeFirst()) };
-    },
-};
+/** SQL for whether a person has asked to take a venue over, and is waiting for the answer. */
+export const isClaiming = (userId, venueId) =>
+    sql`exists (select from claims where status = 'pending' and venue_id = ${venueId} and user_id = ${userId})`;
 
 /** Claiming again only replaces the evidence. */
 export async function claimVenue(ctx, user, venueId, { evidence }) {

@@ -1,8 +1,15 @@
+import { hash } from 'node:crypto';
 import { inTransaction } from '../../db/sql.js';
 import { insertPlaces, refreshStatistics, selectKnownVenues, updatePlaces, waitForOtherImports } from './store.js';
 import { reconcile } from './reconcile.js';
 
 const BATCH = 1000;
+
+// Places that arrive in order along a line, as on a street, split the nearness indexes badly: 150 times as slow.
+function scattered(places) {
+    const keyed = places.map((place) => ({ place, key: hash('sha1', place.osmId) }));
+    return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ place }) => place);
+}
 
 function countEach(reasons) {
     const counts = {};
@@ -28,8 +35,8 @@ async function save(ctx, city, places, onProgress) {
             onProgress((done += batch.length), total);
         }
     }
-    await inBatches(outcome.added, (batch) => insertPlaces(ctx, city, batch));
-    await inBatches(outcome.updated, (batch) => updatePlaces(ctx, batch));
+    await inBatches(scattered(outcome.added), (batch) => insertPlaces(ctx, city, batch));
+    await inBatches(scattered(outcome.updated), (batch) => updatePlaces(ctx, batch));
     return outcome;
 }
 

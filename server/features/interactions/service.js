@@ -1,26 +1,35 @@
 import { DAY_MS } from '@city-plans/rules/constants.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { notFound } from '../../errors.js';
 import { toLocalDate } from '../../time/zone.js';
 
 const METRIC_OF_KIND = { view: 'views', save: 'saves', going: 'goings', tap: 'taps' };
 const KEEP_MS = 91 * DAY_MS;
 
-async function findTarget(db, targetId, userId) {
-    const { rows } = await sql`
-        select target.post_id, venues.category, venues.zone,
-            coalesce(venues.owner_id = ${userId}, false) or exists (
-                select from staff where venue_id = venues.id and user_id = ${userId} and status = 'active'
-            ) as works_there
-        from (
-            select null::uuid as post_id, ${targetId}::uuid as venue_id
-            union all
-            select id, venue_id from posts where id = ${targetId} and status <> 'draft'
-        ) target
-        join venues on venues.id = target.venue_id`.execute(db);
-    return rows[0];
-}
+const targetOf = (targetId, userId) => sql`
+    select target.post_id, venues.category, venues.zone,
+        coalesce(venues.owner_id = ${userId}, false) or exists (
+            select from staff where venue_id = venues.id and user_id = ${userId} and status = 'active'
+        ) as works_there
+    from (
+        select null::uuid as post_id, ${targetId}::uuid as venue_id
+        union all
+        select id, venue_id from posts where id = ${targetId} and status <> 'draft'
+    ) target
+    join venues on venues.id = target.venue_id`;
+
+// A tap leads to a view, so ranking by both would count one interest twice.
+const noteInterest = compiledOnce(
+    (_db, { userId, targetId, kind, now }) => sql`
+        with target as (${targetOf(targetId, userId)}), noted as (
+            insert into interactions (user_id, target_id, category, kind, at)
+            select ${userId}::uuid, ${targetId}::uuid, category, ${kind}::text, ${now}::timestamptz from target
+            where ${userId}::uuid is not null and ${kind}::text <> 'tap'
+        )
+        select * from target`,
+);
 
 function countTowardsMetrics({ db, now }, { postId, zone }, metric) {
     return db
@@ -37,15 +46,8 @@ function countTowardsMetrics({ db, now }, { postId, zone }, metric) {
  * metrics. `userId` is null for a guest. False if there is no such place or published post.
  */
 export async function recordInteraction(ctx, userId, targetId, kind) {
-    const target = await findTarget(ctx.db, targetId, userId);
+    const [target] = await noteInterest(ctx.db, { userId, targetId, kind, now: ctx.now });
     if (!target) return false;
-    // A tap leads to a view, so ranking by both would count one interest twice.
-    if (userId && kind !== 'tap') {
-        await ctx.db
-            .insertInto('interactions')
-            .values({ userId, targetId, category: target.category, kind, at: ctx.now })
-            .execute();
-    }
     const metric = METRIC_OF_KIND[kind];
     if (metric && target.postId && !target.worksThere) await countTowardsMetrics(ctx, target, metric);
     return true;
@@ -58,7 +60,7 @@ export async function withdrawInteraction({ db }, userId, targetId, kind) {
             select ctid from interactions
             where user_id = ${userId} and target_id = ${targetId} and kind = ${kind} order by at desc limit 1
         ) returning at`.execute(db);
-    const target = rows[0] && (await findTarget(db, targetId, userId));
+    const target = rows[0] && (await targetOf(targetId, userId).execute(db)).rows[0];
     if (!target?.postId || target.worksThere) return;
     const metric = METRIC_OF_KIND[kind];
     await db

@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { amongIds, json } from '../../db/sql.js';
 
 const SHOWN = ['id', 'type', 'url', 'thumbUrl', 'blurhash', 'width', 'height'];
 
 export const insertMedia = (db, row) => db.insertInto('media').values(row).returning(SHOWN).executeTakeFirst();
 
-export const selectGallery = (db, venueId) =>
-    db.selectFrom('media').select(SHOWN).where('venueId', '=', venueId).orderBy('position').execute();
+export const selectGallery = compiledOnce((db, { venueId }) =>
+    db.selectFrom('media').select(SHOWN).where('venueId', '=', venueId).orderBy('position'),
+);
 
 export async function saveGallery(db, venueId, items) {
     const ids = items.map((item) => item.id);

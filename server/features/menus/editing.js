@@ -1,5 +1,6 @@
 import { MENU_LIMITS } from '@city-plans/rules/menus/constants.js';
 import { dietsSuited } from '@city-plans/rules/menus/filter.js';
+import { findRow } from '../../db/findRow.js';
 import { lockRow } from '../../db/lockRow.js';
 import { inTransaction, json, onViolation } from '../../db/sql.js';
 import { conflict, invalid, notFound } from '../../errors.js';
@@ -7,7 +8,7 @@ import { attachUploads } from '../media/service.js';
 import * as queries from './queries.js';
 import { menusOf } from './service.js';
 
-const { appendRow, deleteRow, findRow, reorderRows, updateRow } = queries;
+const { appendRow, deleteRow, reorderRows, updateRow } = queries;
 
 const nameTaken = onViolation('menus_one_per_name', () => invalid('name', 'You already have a menu with this name.'));
 

@@ -1,5 +1,6 @@
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { json } from '../../db/sql.js';
 
 const PREVIEW_ITEMS = 3;
@@ -11,8 +12,6 @@ const ITEM_COLUMNS = ['id', 'name', 'description', 'prices', 'photo', 'diets', '
 
 export const selectOfVenue = (db, table, venueId) =>
     db.selectFrom(table).selectAll().where('venueId', '=', venueId).orderBy('position').execute();
-
-export const findRow = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
 export const updateRow = (db, table, id, values) => db.updateTable(table).set(values).where('id', '=', id).execute();
 
@@ -87,7 +86,7 @@ export async function selectTotals(db, venueId) {
     return rows[0];
 }
 
-export const selectFirstItems = (db, venueId) =>
+export const selectFirstItems = compiledOnce((db, { venueId }) =>
     db
         .selectFrom('menuItems')
         .innerJoin('menuSections', 'menuSections.id', 'menuItems.sectionId')
@@ -100,5 +99,5 @@ export const selectFirstItems = (db, venueId) =>
         .orderBy('menus.position')
         .orderBy('menuSections.position')
         .orderBy('menuItems.position')
-        .limit(PREVIEW_ITEMS)
-        .execute();
+        .limit(PREVIEW_ITEMS),
+);

@@ -27,7 +27,7 @@ export const placePart = {
     shape: { menu: menuPreview, menuUrl: string },
     async read({ db }, venue) {
         // Only an owner writes menus, and most imported places have none.
-        const items = venue.ownerId ? await selectFirstItems(db, venue.id) : [];
+        const items = venue.ownerId ? await selectFirstItems(db, { venueId: venue.id }) : [];
         return { menu: { itemCount: items[0]?.total ?? 0, items }, menuUrl: venue.menuUrl };
     },
 };

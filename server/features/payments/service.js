@@ -1,6 +1,7 @@
 import { DAY_MS } from '@city-plans/rules/constants.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { conflict } from '../../errors.js';
 import { withDeadline } from '../../jobs/deadline.js';
 
@@ -22,6 +23,14 @@ export function paidSalesRefusal({ adapters, config }, venue) {
     return conflict('venue_not_verified', 'Paid tickets go on sale once this venue has been verified.');
 }
 
+const insertAttempt = compiledOnce((db, { ticketId, amountMinor, currency, idempotencyKey, now }) =>
+    db
+        .insertInto('payments')
+        .values({ ticketId, amountMinor, currency, idempotencyKey, status: 'started', triedAt: now, checkAt: now })
+        .onConflict((clash) => clash.doNothing())
+        .returningAll(),
+);
+
 /**
  * The attempt to charge for a ticket now. A ticket has one at most that was not declined, so every tap, retry and
  * process arrives at the same `ref`. A key that was used before gives that attempt, even a declined one.
@@ -29,13 +38,8 @@ export function paidSalesRefusal({ adapters, config }, venue) {
 export async function beginAttempt({ db, now }, ticket, idempotencyKey = null) {
     const attempt = { ticketId: ticket.id, amountMinor: ticket.totalMinor, currency: ticket.currency, idempotencyKey };
     for (;;) {
-        const found =
-            (await db
-                .insertInto('payments')
-                .values({ ...attempt, status: 'started', triedAt: now, checkAt: now })
-                .onConflict((clash) => clash.doNothing())
-                .returningAll()
-                .executeTakeFirst()) ?? (await resumeAttempt({ db, now }, ticket.id, idempotencyKey));
+        const [started] = await insertAttempt(db, { ...attempt, now });
+        const found = started ?? (await resumeAttempt({ db, now }, ticket.id, idempotencyKey));
         // Neither, when the attempt that was in the way has just been settled.
         if (found) return found;
     }

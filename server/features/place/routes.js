@@ -7,7 +7,7 @@ import { readPlace } from './service.js';
 
 const place = extend(
     venueDetails,
-    Object.assign({ isOwner: boolean, isStaff: boolean }, ...PARTS.map((part) => part.shape)),
+    Object.assign({ isOwner: boolean, isStaff: boolean, isClaimPending: boolean }, ...PARTS.map((part) => part.shape)),
 );
 
 export default [

@@ -1,25 +1,26 @@
+import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
+import { isClaiming } from '../claims/service.js';
 import { toVenueDetails } from '../venues/details.js';
-import { requireVenue } from '../venues/service.js';
+import { requireShown } from '../venues/service.js';
 import { PARTS } from './parts.js';
 
-async function isStaffOf({ db }, venue, viewer) {
-    if (!viewer || !venue.ownerId) return false;
-    const role = { venueId: venue.id, userId: viewer.id, status: 'active' };
-    const found = db
-        .selectFrom('staff')
-        .select('id')
-        .where((where) => where.and(role));
-    return Boolean(await found.executeTakeFirst());
-}
+const findPlace = compiledOnce(
+    (_db, { id, viewerId }) => sql`
+        select *,
+            owner_id is null and ${isClaiming(viewerId, id)} as is_claim_pending,
+            owner_id is not null
+                and exists (select from staff where venue_id = ${id} and user_id = ${viewerId} and status = 'active') as is_staff,
+            exists (select from media where venue_id = ${id}) as has_gallery
+        from venues where id = ${id}`,
+);
 
 /** All that a place's screen shows. `at` moves only the open state, and `lat` and `lng` give the distance. */
 export async function readPlace(ctx, id, viewer, { at, lat, lng }) {
-    const venue = await requireVenue(ctx, id, viewer);
-    const [isStaff, ...parts] = await Promise.all([
-        isStaffOf(ctx, venue, viewer),
-        ...PARTS.map((part) => part.read(ctx, venue, viewer)),
-    ]);
+    const [row] = await findPlace(ctx.db, { id, viewerId: viewer?.id });
+    const venue = requireShown(row, viewer);
+    const parts = await Promise.all(PARTS.map((part) => part.read(ctx, venue, viewer)));
     const origin = lat === undefined || lng === undefined ? null : { lat, lng };
     const details = toVenueDetails(venue, at ? new Date(at) : ctx.now, origin);
-    return Object.assign(details, { isOwner: venue.ownerId === viewer?.id, isStaff }, ...parts);
+    return Object.assign(details, { isOwner: venue.ownerId === viewer?.id }, ...parts);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { selectPage } from '../../db/paging.js';
 import { notFound } from '../../errors.js';
 import { array } from '../../http/shapes.js';
@@ -48,22 +49,26 @@ export async function readPost(ctx, id, viewer) {
     };
 }
 
-/** A place's `offers` that have begun and its `events` that have not ended, soonest first, as cards. */
-async function postsOfVenue(ctx, venueId) {
+const findCurrent = compiledOnce((db, { venueId, now }) => {
     const firstOf = (kind) =>
-        ctx.db
+        db
             .selectFrom('posts')
             .select('id')
-            .where((where) => where.and({ venueId, kind }))
-            .where(postIsLive(ctx.now))
-            .where(sql`(kind = 'event' or starts_at is null or starts_at <= ${ctx.now})`)
+            .where('venueId', '=', venueId)
+            .where('kind', '=', kind)
+            .where(postIsLive(now))
+            .where(sql`(kind = 'event' or starts_at is null or starts_at <= ${now})`)
             .orderBy('startsAt')
             .limit(MOST_ON_A_PLACE);
-    const rows = await selectPostCards(ctx)
+    return selectPostCards({ db, now })
         .where(sql`posts.id = any(array(${firstOf('offer')} union all ${firstOf('event')}))`)
         .orderBy('posts.startsAt')
-        .orderBy('posts.createdAt')
-        .execute();
+        .orderBy('posts.createdAt');
+});
+
+/** A place's `offers` that have begun and its `events` that have not ended, soonest first, as cards. */
+async function postsOfVenue(ctx, venueId) {
+    const rows = await findCurrent(ctx.db, { venueId, now: ctx.now });
     const cards = rows.map((row) => toPostCard(row, ctx.now));
     return {
         offers: cards.filter((card) => card.kind === 'offer'),

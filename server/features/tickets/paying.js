@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { beginOperation } from '../../clock.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, Refusal } from '../../errors.js';
 import * as payments from '../payments/service.js';
@@ -7,22 +8,20 @@ import { postIsLive } from '../posts/card.js';
 import { confirmHold } from './checkout.js';
 import { showChange, tellBuyer, welcomeBuyer } from './news.js';
 import { lockTicket, refundTickets } from './refunds.js';
-import { expireHolds, isHeld, moveTickets, newQrToken } from './stock.js';
+import { expireHolds, isHeld, moveTickets, newQrToken, ticketMove } from './stock.js';
 import { readTicket, toTicket } from './view.js';
 
 const RECONCILE_BATCH = 25;
 
-const issued = (payment) => ({ status: 'valid', reason: null, qrToken: newQrToken(), paymentRef: payment.id });
+const issued = (paymentRef, qrToken = newQrToken()) => ({ status: 'valid', reason: null, qrToken, paymentRef });
 
-async function issueFromHold(ctx, payment) {
-    const isOnSale = sql`exists (select from posts where posts.id = tickets.post_id and ${postIsLive(ctx.now)})`;
-    const [ticket] = await moveTickets(
-        ctx,
-        sql`id = ${payment.ticketId} and ${isHeld} and ${isOnSale}`,
-        issued(payment),
-    );
-    return ticket;
-}
+const issueHeld = compiledOnce((_db, { id, ticketId, qrToken, now }) => {
+    const isOnSale = sql`exists (select from posts where posts.id = tickets.post_id and ${postIsLive(now)})`;
+    return ticketMove(sql`id = ${ticketId} and ${isHeld} and ${isOnSale}`, issued(id, qrToken));
+});
+
+const issueFromHold = async ({ db, now }, { id, ticketId }) =>
+    (await issueHeld(db, { id, ticketId, qrToken: newQrToken(), now }))[0];
 
 /** Money came for seats that are no longer held: the buyer gets them if they are still there, or else a refund. */
 async function issueLateOrRefund(outerCtx, payment) {
@@ -49,7 +48,7 @@ async function issueLateOrRefund(outerCtx, payment) {
 
         const thisTicket = sql`id = ${ticket.id}`;
         const hasSeats = ticket.status === 'pending_payment' || ticket.qty <= unclaimed;
-        if (isOnSale && hasSeats && ticket.buyerId) return (await moveTickets(ctx, thisTicket, issued(payment)))[0];
+        if (isOnSale && hasSeats && ticket.buyerId) return (await moveTickets(ctx, thisTicket, issued(payment.id)))[0];
         return refundTickets(ctx, postId, thisTicket, { reason: 'paid_late', paymentRef: payment.id });
     });
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiledOnce.js';
 
 /*
  * Every change to a ticket that takes or frees seats goes through this file. Each is one statement that writes the
@@ -37,31 +38,32 @@ const recount = sql`counted as (
     where ticket_types.id = change.ticket_type_id
 )`;
 
-const columnsOf = (values) => Object.keys(values).map((name) => sql.ref(name));
+const columnsOf = (fields) => sql.join(fields.map((field) => sql.ref(field)));
 
-/** Gives the new ticket, or nothing when its buyer already has a hold on the event or has used its checkout key. */
-export async function addTicket({ db }, ticket) {
-    const { rows } = await sql`
+const insertTicket = compiledOnce(
+    (_db, ticket, fields) => sql`
         with written as (
-            insert into tickets (${sql.join(columnsOf(ticket))}) values (${sql.join(Object.values(ticket))})
+            insert into tickets (${columnsOf(fields)}) values (${sql.join(fields.map((field) => ticket[field]))})
             on conflict do nothing returning *, null::text as was
         ), ${recount}
-        select * from written`.execute(db);
-    return rows[0];
-}
+        select * from written`,
+);
 
-/** Applies `changes` to the tickets that still meet `condition` once locked, and gives them. */
-export async function moveTickets({ db }, condition, changes) {
-    const { rows } = await sql`
-        with locked as (
-            select id, status from tickets where ${condition} order by id for no key update
-        ), written as (
-            update tickets set (${sql.join(columnsOf(changes))}) = row(${sql.join(Object.values(changes))})
-            from locked where tickets.id = locked.id returning tickets.*, locked.status as was
-        ), ${recount}
-        select * from written`.execute(db);
-    return rows;
-}
+/** Gives the new ticket, or nothing when its buyer already has a hold on the event or has used its checkout key. */
+export const addTicket = async ({ db }, ticket) => (await insertTicket(db, ticket, Object.keys(ticket)))[0];
+
+/** The statement that applies `changes` to the tickets that still meet `condition` once locked, and gives them. */
+export const ticketMove = (condition, changes) => sql`
+    with locked as (
+        select id, status from tickets where ${condition} order by id for no key update
+    ), written as (
+        update tickets set (${columnsOf(Object.keys(changes))}) = row(${sql.join(Object.values(changes))})
+        from locked where tickets.id = locked.id returning tickets.*, locked.status as was
+    ), ${recount}
+    select * from written`;
+
+export const moveTickets = async ({ db }, condition, changes) =>
+    (await ticketMove(condition, changes).execute(db)).rows;
 
 export const releaseHolds = (ctx, condition, reason = 'released') =>
     moveTickets(ctx, sql`${isHeld} and ${condition}`, { status: 'cancelled', reason });

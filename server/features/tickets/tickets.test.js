@@ -6,6 +6,7 @@ import { dyingAfter, steeredProcessor, survive } from '../../testing/processor.j
 import { TEST_NOW, useTestServer } from '../../testing/testServer.js';
 import { openSocket } from '../../testing/testSocket.js';
 import { pay } from './paying.js';
+import { readTicket } from './view.js';
 
 const processor = steeredProcessor();
 const server = useTestServer({ adapters: { payments: processor.adapter } });
@@ -200,7 +201,7 @@ describe('paying', () => {
             processor.reset();
             const event = await publish({ capacity: 2 });
             const hold = await event.hold(ana, 2);
-            await pay(dyingAfter(server.ctx(), statements), hold).catch(survive);
+            await pay(dyingAfter(server.ctx(), statements), await readTicket(server.ctx(), hold.id)).catch(survive);
             await server.runJobs();
             const { status } = await reread(ana, hold);
             server.clock.advance(10 * MINUTE_MS);

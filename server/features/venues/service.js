@@ -3,6 +3,7 @@ import { CITY_RADIUS_KM, findCity } from '@city-plans/rules/cities/index.js';
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { possibleWeekMinutes, scheduleFromHours } from '@city-plans/rules/hours/schedule.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
+import { findRow } from '../../db/findRow.js';
 import { lockRow } from '../../db/lockRow.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, invalid, notFound } from '../../errors.js';
@@ -22,12 +23,13 @@ export function withDerivedColumns(columns) {
     };
 }
 
-/** A venue's row, if it is live or the viewer owns it. */
-export async function requireVenue({ db }, id, viewer) {
-    const venue = await db.selectFrom('venues').selectAll().where('id', '=', id).executeTakeFirst();
+/** `venue`, if it is live or the viewer owns it. */
+export function requireShown(venue, viewer) {
     if (venue?.status === 'live' || (viewer && venue?.ownerId === viewer.id)) return venue;
     throw notFound('place');
 }
+
+export const requireVenue = async ({ db }, id, viewer) => requireShown(await findRow(db, 'venues', id), viewer);
 
 export const startsWithReservations = (category) => category !== 'outdoors';
 
