@@ -28,6 +28,16 @@ async function openCheckout(as, event) {
     return page;
 }
 
+test("an event opens from its card's facts before its page arrives", async () => {
+    const { venue, event } = await setScene({ title: 'Early Set' });
+    const page = await world.open({ path: `/app/place/${venue.id}` });
+    await page.route(`**/posts/${event.id}`, () => {});
+    await press(page, /^Early Set/);
+    await page.getByRole('heading', { name: 'Early Set' }).waitFor();
+    await see(page, 'When');
+    assert.equal(await button(page, 'Buy tickets').count(), 0);
+});
+
 test('acceptance check 5: Sold out', async () => {
     const { owner, ana, event } = await setScene({ capacity: 2 });
     const page = await world.open({ as: ana, path: `/app/post/${event.id}` });

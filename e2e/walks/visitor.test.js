@@ -44,6 +44,8 @@ async function setUp({ server, city, places }) {
     return { place, event, times, isShutTomorrow: Boolean(nextDate) };
 }
 
+const isInView = (element) => element.getBoundingClientRect().bottom <= innerHeight;
+
 async function findVeganDish(page, { city, snap }, { place }) {
     await see(page, 'Where are you going out?');
     await snap(page, 'first run');
@@ -90,6 +92,8 @@ async function bookAndChange(page, { snap }, { place, times, isShutTomorrow }) {
     await signUp(page, 'Vera');
     await press(page, 'Increase Party', 'Increase Party', /, Tomorrow$/);
     if (isShutTomorrow) await press(page, /^Next day with room/);
+    await button(page, first).waitFor();
+    await page.waitForFunction(isInView, await button(page, 'Choose a time').elementHandle());
     await press(page, first);
     await snap(page, 'reserve');
     await press(page, /^Reserve for 4/);
@@ -99,6 +103,7 @@ async function bookAndChange(page, { snap }, { place, times, isShutTomorrow }) {
     await press(page, 'Change', later);
     await snap(page, 'change');
     await press(page, /^Change to 4/);
+    await see(page, new RegExp(`Your table for 4 on .* at ${first} stays yours`));
     assert.deepEqual(await beAccepted(), [4, later]);
     await press(page, 'Back');
 }

@@ -15,7 +15,10 @@ const FADE_RANGE = [sizes.hero - 100, sizes.hero - 40];
 export function useScrollFade() {
     return useMemo(() => {
         const y = new Animated.Value(0);
-        const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y } } }], { useNativeDriver: false });
+        function onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+            // A browser reports a screen that another has just covered as having no height and being at its top.
+            if (layoutMeasurement.height > 0) y.setValue(contentOffset.y);
+        }
         return {
             fade: y.interpolate({ inputRange: FADE_RANGE, outputRange: [0, 1], extrapolate: 'clamp' }),
             scrollProps: { onScroll, scrollEventThrottle: 16 },
