@@ -146,6 +146,9 @@ test('staff scan only between accepting and being removed', async () => {
         [event.id],
     );
 
+    const [listed] = (await owner.get(`/venues/${venue.id}/staff`)).items.filter((member) => member.id === id);
+    assert.deepEqual([listed.venueId, listed.userId, listed.role], [venue.id, sam.id, 'scanner']);
+
     await owner.delete(`/staff/${id}`);
     await assert.rejects(scan(sam, ticket), { status: 403 });
 });

@@ -5,7 +5,7 @@ import { listDoorEvents, readDoorList } from './list.js';
 import { scanTicket, syncScans } from './scanning.js';
 import { acceptInvitation, inviteStaff, listInvitations, listStaff, removeStaff } from './staff.js';
 
-const staffMember = object({ id: string, role: string, status: string, person });
+const staffMember = object({ id: string, venueId: string, userId: string, role: string, status: string, person });
 
 const doorList = object({
     syncedAt: instant,

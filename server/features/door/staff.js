@@ -12,7 +12,7 @@ export async function listStaff({ db }, venue) {
     const staff = await db
         .selectFrom('staff')
         .innerJoin('users', 'users.id', 'staff.userId')
-        .select(['staff.id', 'userId', 'status', 'role', 'displayName', 'handle', 'avatarUrl'])
+        .select(['staff.id', 'venueId', 'userId', 'status', 'role', 'displayName', 'handle', 'avatarUrl'])
         .where('venueId', '=', venue.id)
         .orderBy('displayName')
         .execute();
