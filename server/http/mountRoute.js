@@ -14,7 +14,7 @@ function readInput(route, request) {
     return {
         params: route.params ? validate(route.params, request.params) : request.params,
         query: route.query && validate(route.query, request.query),
-        body: route.body && validate(route.body, request.body, route.maxValues),
+        body: route.body && validate(route.body, request.body),
     };
 }
 
@@ -29,11 +29,10 @@ function readInput(route, request) {
  *                        A handler that gives a string has written the JSON of that shape itself.
  *   idempotent           true to run the handler in one transaction, once per Idempotency-Key;
  *                        'byHandler' when the handler honours the key itself
- *   bodyLimit, maxValues to raise the limits on a JSON body
  *   handler(ctx, {user, params, query, body, record, venue, address, request, reply})
  */
 export function mountRoute(app, services, route) {
-    const { method, url, access, returns, bodyLimit } = route;
+    const { method, url, access, returns } = route;
     if (!access) throw new Error(`${method} ${url} states no access rule`);
 
     // Before the body is read, so that a stranger cannot make us parse one.
@@ -64,5 +63,5 @@ export function mountRoute(app, services, route) {
     }
 
     const schema = typeof returns === 'object' ? { response: { 200: returns } } : {};
-    app.route({ method, url, bodyLimit, schema, config: { route }, onRequest: identify, handler });
+    app.route({ method, url, schema, config: { route }, onRequest: identify, handler });
 }

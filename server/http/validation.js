@@ -2,15 +2,15 @@ import { ValidationError } from 'yup';
 import { Refusal } from '../errors.js';
 
 export const MAX_DEPTH = 12;
-export const DEFAULT_MAX_VALUES = 10_000;
+const MAX_VALUES = 10_000;
 
 const unreadable = (message) => new Refusal(400, 'invalid_input', message);
 
 /** Refuses what would be slow to validate, or what yup lets through and PostgreSQL cannot store. */
-function checkPlain(input, maxValues) {
+function checkPlain(input) {
     let count = 0;
     (function visit(value, depth) {
-        if (++count > maxValues) throw unreadable(`The request holds more than ${maxValues} values.`);
+        if (++count > MAX_VALUES) throw unreadable(`The request holds more than ${MAX_VALUES} values.`);
         if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
             throw unreadable("The text holds a character that can't be stored.");
         }
@@ -34,9 +34,9 @@ function toRefusal(error) {
 }
 
 /** Gives `input` as its yup schema casts it, without unknown fields, or refuses it with a message for each field. */
-export function validate(schema, input, maxValues = DEFAULT_MAX_VALUES) {
+export function validate(schema, input) {
     if (input != null && (typeof input !== 'object' || Array.isArray(input))) throw unreadable('Send a JSON object.');
-    checkPlain(input, maxValues);
+    checkPlain(input);
     try {
         return schema.validateSync({ ...input }, { abortEarly: false, stripUnknown: true, disableStackTrace: true });
     } catch (error) {

@@ -10,6 +10,7 @@ import { listOwnPosts, readPost } from './service.js';
 
 const ticketType = object({
     id: string,
+    postId: string,
     name: string,
     priceMinor: integer,
     currency: string,

@@ -13,7 +13,7 @@ const MOST_ON_A_PLACE = 20;
 const listTicketTypes = ({ db, now }, postId) =>
     db
         .selectFrom('ticketTypes')
-        .select(['id', 'name', 'priceMinor', 'currency', 'capacity', 'sold', seatsLeft(now).as('remaining')])
+        .select(['id', 'postId', 'name', 'priceMinor', 'currency', 'capacity', 'sold', seatsLeft(now).as('remaining')])
         .where('postId', '=', postId)
         .orderBy('position')
         .execute();
