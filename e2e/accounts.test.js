@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { drawPicture } from '../server/demo/art/index.js';
 import { makeOperator } from '../server/features/accounts/service.js';
 import { notify } from '../server/features/notices/service.js';
+import { addImportedPlace } from '../server/testing/importedPlace.js';
 import { button, fill, openTab, press, see } from './support/actions.js';
 import { useWorld } from './support/world.js';
 
@@ -146,4 +147,36 @@ test('a member reports a place; the operator verifies it, hides it and lists it 
     await press(page, 'Acted on');
     await Promise.all([page.waitForResponse('**/undo'), button(page, 'List place again').click()]);
     await world.server.guest.get(`/venues/${venue.id}`);
+});
+
+test('a claim that another operator has just decided says so, and leaves the queue', async () => {
+    const [carmen, olga, omar] = await Promise.all(['Carmen', 'Olga', 'Omar'].map(world.server.signUp));
+    for (const { email } of [olga, omar]) await makeOperator(world.server.ctx(), email);
+    const place = await addImportedPlace(world.server, { name: 'Bodega Disputada' });
+    const claim = await carmen.post(`/venues/${place.id}/claims`, { evidence: 'My name is on the licence.' });
+    const page = await world.open({ as: olga, path: '/app/operator' });
+    await openTab(page, 'Claims');
+    await page.reload();
+    await see(page, 'Bodega Disputada');
+
+    await omar.post(`/claims/${claim.id}/approve`);
+    await press(page, 'Decline');
+    await see(page, 'This claim has already been decided.');
+    await see(page, 'No claims to check');
+});
+
+test('a follow request made while the socket was down shows once it is back', async () => {
+    const [ana, ben] = await Promise.all(['Ana', 'Ben'].map(world.server.signUp));
+    await ana.patch('/me', { isPrivate: true });
+    const page = await world.open({ as: ana, path: '/app/profile' });
+    const line = { isUp: false };
+    await page.routeWebSocket('**/ws', (socket) => (line.isUp ? socket.connectToServer() : socket.close()));
+    await page.reload();
+    await see(page, /^Tap the heart/);
+
+    await ben.post('/follows', { followeeId: ana.id });
+    line.isUp = true;
+    await press(page, 'Decline Ben');
+    await button(page, 'Decline Ben').waitFor({ state: 'hidden' });
+    assert.equal((await ben.get(`/users/${ana.id}`)).followStatus, null);
 });

@@ -59,5 +59,5 @@ export default function ProfileSocial({ user }) {
 
 const styles = StyleSheet.create({
     actions: { gap: space.md },
-    action: { flexGrow: 1, minWidth: '45%' },
+    action: { flexGrow: 1, flexBasis: '45%' },
 });

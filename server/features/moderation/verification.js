@@ -2,9 +2,15 @@ import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
 import { lockRow } from '../../db/lockRow.js';
 import { selectPage } from '../../db/paging.js';
-import { inTransaction } from '../../db/sql.js';
+import { inTransaction, unseen } from '../../db/sql.js';
 import { notFound } from '../../errors.js';
 import { notify } from '../notices/service.js';
+
+/** Without its spaces, as the trigram index holds the name. */
+function isNamedLike(typed) {
+    const pattern = `%${foldText(typed).replaceAll(' ', '')}%`;
+    return sql`replace(venues.search_name, ' ', '') like ${unseen(pattern, 'text')}`;
+}
 
 /** The venues that have an owner, newest first, with what an operator needs to check who that is. */
 export function listOwnedVenues({ db }, { q, ...paging }) {
@@ -14,7 +20,7 @@ export function listOwnedVenues({ db }, { q, ...paging }) {
         .select(['venues.id', 'name', 'venues.city', 'address', 'venues.phone', 'status', 'verifiedAt'])
         .select(['displayName as ownerName', sql`coalesce(users.email, users.phone)`.as('ownerContact')])
         .where('ownerId', 'is not', null)
-        .$if(Boolean(q), (named) => named.where(sql`strpos(venues.search_name, ${foldText(q)}) > 0`));
+        .$if(Boolean(q), (named) => named.where(isNamedLike(q)));
     return selectPage(query, paging, ['venues.createdAt', 'venues.id']);
 }
 

@@ -2,7 +2,7 @@ import { date, paging } from '@city-plans/rules/fields.js';
 import { goingInput, saveInput } from '@city-plans/rules/social/schemas.js';
 import * as yup from 'yup';
 import { anyone, member } from '../../http/access.js';
-import { array, extend, integer, object, page, person, string } from '../../http/shapes.js';
+import { array, extend, instant, integer, object, page, person, string } from '../../http/shapes.js';
 import { markGoing, unmarkGoing } from './goings.js';
 import { listSaves, save, savedIdsOf, unsave } from './saves.js';
 import { goingMarksOf, listFriendsPlans, listGoing, listPlansOf, plan } from './service.js';
@@ -27,7 +27,7 @@ export default [
         summary: 'Save a place or a post',
         access: member,
         body: saveInput,
-        returns: targetCard,
+        returns: extend(targetCard, { userId: string, createdAt: instant }),
         handler: (ctx, { user, body }) => save(ctx, user, body),
     },
     {

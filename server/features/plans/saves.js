@@ -15,18 +15,20 @@ export const save = (outer, user, { targetType, targetId }) =>
         const target = await requireTarget(ctx, targetId);
         if (target.targetType !== targetType) throw notFound(targetType === 'venue' ? 'place' : 'post');
         await lockPeople(ctx, [user.id]);
-        const isNew = await ctx.db
-            .insertInto('saves')
-            .values({ userId: user.id, targetType, targetId, createdAt: ctx.now })
-            .onConflict((clash) => clash.doNothing())
-            .returning('targetId')
+        const key = { userId: user.id, targetId };
+        const earlier = await ctx.db
+            .selectFrom('saves')
+            .selectAll()
+            .where((where) => where.and(key))
             .executeTakeFirst();
-        if (!isNew) return target;
+        if (earlier) return { ...target, ...earlier };
 
+        const added = { ...key, targetType, createdAt: ctx.now };
+        await ctx.db.insertInto('saves').values(added).execute();
         const { count } = await savesOf(ctx.db, user.id).select(ctx.db.fn.countAll().as('count')).executeTakeFirst();
         if (count > MAX_SAVES) throw conflict('too_many_saves', `You can save ${MAX_SAVES} things. Remove one first.`);
         await recordInteraction(ctx, user.id, targetId, 'save');
-        return target;
+        return { ...target, ...added };
     });
 
 export const unsave = (outer, user, targetId) =>
