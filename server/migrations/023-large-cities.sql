@@ -1,14 +1,28 @@
--- A dish's words, for finding those that start with what was typed. One list for each word is far less to read than
--- one for each three letters. The cut keeps a word within the 2,046 bytes that the type allows.
-create function words_of(folded text) returns tsvector language sql immutable parallel safe
-return array_to_tsvector(array_remove(string_to_array(left(folded, 500), ' '), ''));
-
-drop index menu_items_by_words;
-create index menu_items_by_words on menu_items using gin (words_of(search_text)) with (gin_pending_list_limit = 256);
-
 -- Answers "does this venue serve it?" without a visit to the table.
 drop index menu_items_venue_id_idx;
 create index menu_items_of_venue on menu_items (venue_id) include (search_text);
+
+-- The words of a venue's dishes, so that a search passes over most venues without reading their menus. The two cuts
+-- keep it within the megabyte that the type allows.
+create function dish_words_of(venue uuid) returns tsvector language sql stable
+return array_to_tsvector(array(
+    select distinct left(word, 12) from menu_items, string_to_table(search_text, ' ') word
+    where venue_id = venue and word <> '' limit 20000
+));
+alter table venues add dish_words tsvector not null default '';
+update venues set dish_words = dish_words_of(id) where id in (select venue_id from menu_items);
+create index venues_by_dish on venues using gin (dish_words) with (gin_pending_list_limit = 256);
+
+-- The words of one dish. A list for each word is far less to read than one for each three letters. The cut keeps a
+-- word within the 2,046 bytes that the type allows.
+create function words_of(folded text) returns tsvector language sql immutable parallel safe
+return array_to_tsvector(array_remove(string_to_array(left(folded, 500), ' '), ''));
+drop index menu_items_by_words;
+create index menu_items_by_words on menu_items using gin (words_of(search_text)) with (gin_pending_list_limit = 256);
+
+-- The index of words has the names in it too, so it offers every "La …" for a cuisine that starts with "la".
+create index venues_by_cuisine on venues using gin ((' ' || search_cuisines) gin_trgm_ops)
+    with (gin_pending_list_limit = 256);
 
 -- Where a post's venue is, so that the feed can pass over thousands of posts without reading their venues.
 alter table posts add venue_position cube;

@@ -12,7 +12,7 @@ const { appendRow, deleteRow, reorderRows, updateRow } = queries;
 
 const nameTaken = onViolation('menus_one_per_name', () => invalid('name', 'You already have a menu with this name.'));
 
-/** Every change runs under the venue's lock, which keeps its limits and diets true, and gives its menus as they now are. */
+/** Every change runs under the venue's lock, which keeps its limits, diets and words true, and gives its menus as they now are. */
 const changeMenus = (outer, venueId, work) =>
     inTransaction(outer, async (ctx) => {
         const { db } = ctx;
@@ -27,7 +27,7 @@ const changeMenus = (outer, venueId, work) =>
                 `A place can have ${MENU_LIMITS[exceeded].toLocaleString('en')} ${exceeded} in all.`,
             );
         }
-        await updateRow(db, 'venues', venueId, { menuDiets: dietsSuited(totals.diets) });
+        await updateRow(db, 'venues', venueId, { menuDiets: dietsSuited(totals.diets), dishWords: queries.dishWords });
         return menusOf(ctx, await findRow(db, 'venues', venueId));
     });
 

@@ -77,6 +77,9 @@ export const selectPhotos = (db, menuId) =>
         .where('photo', 'is not', null)
         .execute();
 
+/** The value of `venues.dish_words`, which search reads. */
+export const dishWords = sql`dish_words_of(venues.id)`;
+
 export async function selectTotals(db, venueId) {
     const { rows } = await sql`
         select (select count(*) from menus where venue_id = ${venueId}) as menus,

@@ -4,7 +4,7 @@ import { parseBbox } from '@city-plans/rules/search/schemas.js';
 import { sql } from 'kysely';
 import { invalid } from '../../errors.js';
 import { toLocal } from '../../time/zone.js';
-import { locate, withinBox, withinKm } from './nearness.js';
+import { boxRegion, circleRegion, locate } from './nearness.js';
 
 export const allOf = (conditions) => sql.join(conditions.filter(Boolean), sql` and `);
 
@@ -25,16 +25,17 @@ const routeFilters = (query, city) => [
     query.outdoorSeating && sql`venues.outdoor_seating`,
 ];
 
-const regionFilters = ({ bbox, maxKm }, origin) => [
-    bbox && withinBox(parseBbox(bbox)),
-    maxKm && withinKm(origin, maxKm),
-];
+/**
+ * The planner takes any region for a few venues, and would read them all before it used a text's index. So only a
+ * search with no text lets the nearness index see its region.
+ */
+function regionFilters({ bbox, maxKm, q }, origin) {
+    const regions = [bbox && boxRegion(parseBbox(bbox)), maxKm && circleRegion(origin, maxKm)].filter(Boolean);
+    return regions.flatMap(({ rough, exact }) => [!q && rough, exact]);
+}
 
 /** The part of `venueFilters` that shortens a walk in the list's order, since the index passes over the rest. */
-export function walkFilters(query) {
-    const { city, origin } = locate(query);
-    return allOf([...routeFilters(query, city), ...(query.sort === 'rating' ? [] : regionFilters(query, origin))]);
-}
+export const walkFilters = (query) => allOf(routeFilters(query, locate(query).city));
 
 /**
  * The SQL condition on `venues` for a query's filters (`venueFilterFields`), apart from `q`.

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { publishEvent } from '../../testing/events.js';
 import { allPages, insertVenues } from '../../testing/listings.js';
 import { everyDay, useTestServer } from '../../testing/testServer.js';
+import { dishWords } from '../menus/queries.js';
 
 const server = useTestServer();
 const madrid = findCity('madrid');
@@ -34,6 +35,11 @@ async function fillCity() {
         )
         insert into menu_items (section_id, venue_id, name, search_text, position)
         select id, venue_id, 'Tortilla de patatas', 'tortilla de patatas', 0 from section`.execute(server.db);
+    await server.db
+        .updateTable('venues')
+        .set({ dishWords })
+        .where(sql`rating_sum % 3 = 0`)
+        .execute();
 }
 
 const ORDERS = {

@@ -9,12 +9,14 @@ const MAX_WORDS = 12;
 const INDEXED_WORDS = 3;
 const MIN_TYPO_NAME = 3;
 const MIN_TYPO_WORD = 4;
-// As in typo_keys, in the migration.
+// As in typo_keys and dish_words_of, in the migrations.
 const TYPO_STEM = 5;
+const DISH_STEM = 12;
 const KIND_OF_PLACE = /^(restaurants?|food|cuisine|places?)$/;
 
 // The indexes are built on these expressions, apart from NAME.
 const LETTERS = sql`replace(venues.search_name, ' ', '')`;
+const CUISINES = sql`(' ' || venues.search_cuisines)`;
 const NAME_AND_CUISINES = sql`(' ' || venues.search_name || ' ' || venues.search_cuisines)`;
 const NAME = sql`(' ' || venues.search_name || ' ')`;
 
@@ -75,42 +77,44 @@ function nameMatchers(letters, words, isRanked) {
 function cuisineMatcher(words) {
     const telling = words.filter((word) => !KIND_OF_PLACE.test(word));
     const wanted = telling.length > 0 ? telling : words;
-    const namesCuisine = sql`' ' || venues.search_cuisines like any(${wordStarts(wanted)}::text[])`;
+    if (wanted.length === 1) return matcher('cuisine', (value) => startsWords(CUISINES, wanted, value));
+    const namesCuisine = sql`${CUISINES} like any(${wordStarts(wanted)}::text[])`;
     return matcher('cuisine', (value) => sql`${startsWords(NAME_AND_CUISINES, wanted, value)} and ${namesCuisine}`);
 }
 
-/** Matches a venue through its rows in another table. `test` tries one row, `lookUp` finds them all by an index. */
-function ownedMatcher(kind, table, title, test, lookUp) {
+/** A venue's rows in another table that pass `test`: whether there are any, and the title to show. */
+function ownRows(table, title, test) {
     const rows = sql`from ${table} where ${table}.venue_id = venues.id and ${test}`;
-    const owners = (value) => sql`select venue_id as id from ${table} where ${lookUp(value)}`;
     return {
-        kind,
         // Without the offset, the planner would list every matching row before it looked at one venue.
-        where: sql`exists (select ${rows} offset 0)`,
-        indexed: sql`venues.id in (${owners(shown)})`,
-        hits: owners(hidden),
+        exist: sql`exists (select ${rows} offset 0)`,
         text: sql`(select ${title} ${rows} order by length(${title}), ${title} limit 1)`,
     };
 }
 
 function dishMatcher(words) {
-    const test = sql`' ' || menu_items.search_text like all(${wordStarts(words)}::text[])`;
-    const prefixes = words.map((word) => `'${word}':*`).join(' & ');
-    const lookUp = (value) => sql`words_of(menu_items.search_text) @@ ${value(prefixes, 'tsquery')}`;
-    return ownedMatcher('dish', sql`menu_items`, sql`menu_items.name`, test, lookUp);
+    const isDish = sql`' ' || menu_items.search_text like all(${wordStarts(words)}::text[])`;
+    const { exist, text } = ownRows(sql`menu_items`, sql`menu_items.name`, isDish);
+    const stems = words.map((word) => [...word].slice(0, DISH_STEM).join(''));
+    const startOf = (texts) => texts.map((start) => `'${start}':*`).join(' & ');
+    // Several words have to be those of one dish.
+    const isSettled = words.length === 1 && stems[0] === words[0];
+    const where = allOf([sql`venues.dish_words @@ ${shown(startOf(stems), 'tsquery')}`, !isSettled && exist]);
+    const hits = sql`select venue_id as id from menu_items where words_of(search_text) @@ ${hidden(startOf(words), 'tsquery')}`;
+    return { kind: 'dish', where, indexed: where, hits, text };
 }
 
 function eventMatcher(words, now) {
     const isOn = sql`posts.kind = 'event' and ${postIsLive(now)}`;
     const title = sql`(' ' || posts.search_title)`;
-    const test = sql`${isOn} and ${title} like all(${wordStarts(words)}::text[])`;
-    return ownedMatcher(
-        'event',
+    const { exist, text } = ownRows(
         sql`posts`,
         sql`posts.title`,
-        test,
-        (value) => sql`${isOn} and ${startsWords(title, words, value)}`,
+        sql`${isOn} and ${title} like all(${wordStarts(words)}::text[])`,
     );
+    const hosts = (value) =>
+        sql`select venue_id as id from posts where ${isOn} and ${startsWords(title, words, value)}`;
+    return { kind: 'event', where: exist, indexed: sql`venues.id in (${hosts(shown)})`, hits: hosts(hidden), text };
 }
 
 /** The index narrows by the `stems`' keys, and `isNear` has the last word. */

@@ -36,16 +36,21 @@ export const chordToKm = (chord) =>
 const roughlyWithin = (point, km) =>
     sql`venues.position <@ (select cube_enlarge(${earthPoint(point)}, ${km + ROUNDING_KM}, 3))`;
 
-export const withinKm = (point, km) => sql`${roughlyWithin(point, km)} and ${chordToKm(chordFrom(point))} <= ${km}`;
+/* A region is two conditions: an `exact` one, and a `rough` one for the index where there can be one. */
 
-export function withinBox({ west, south, east, north }) {
+export const circleRegion = (point, km) => ({
+    rough: roughlyWithin(point, km),
+    exact: sql`${chordToKm(chordFrom(point))} <= ${km}`,
+});
+
+export function boxRegion({ west, south, east, north }) {
     const latitudes = sql`venues.lat between ${south} and ${north}`;
-    if (west > east) return sql`${latitudes} and (venues.lng >= ${west} or venues.lng <= ${east})`;
-    const inside = sql`${latitudes} and venues.lng between ${west} and ${east}`;
+    if (west > east) return { exact: sql`${latitudes} and (venues.lng >= ${west} or venues.lng <= ${east})` };
+    const exact = sql`${latitudes} and venues.lng between ${west} and ${east}`;
 
     // In a box up to half the globe wide, no point is farther from the middle than a corner is.
-    if (east - west > 180) return inside;
+    if (east - west > 180) return { exact };
     const middle = middleOf({ west, south, east, north });
     const reach = Math.max(...[south, north].map((lat) => distanceKm(middle, { lat, lng: east })));
-    return sql`${roughlyWithin(middle, reach)} and ${inside}`;
+    return { rough: roughlyWithin(middle, reach), exact };
 }
