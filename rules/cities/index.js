@@ -1,12 +1,13 @@
 import { string } from 'yup';
 import { nearestTo } from '../geo.js';
-import { CITY_ROWS } from './list.js';
+import { CITY_ROWS, COUNTRY_NAMES } from './list.js';
 
 /** Every city that can be chosen, by name. `country` is an ISO 3166 code. */
 export const CITIES = CITY_ROWS.map(([id, name, country, lat, lng, zone, currency]) => ({
     id,
     name,
     country,
+    countryName: COUNTRY_NAMES[country],
     lat,
     lng,
     zone,

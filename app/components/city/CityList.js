@@ -13,9 +13,6 @@ import SearchField from '../SearchField';
 
 const MOST_SHOWN = 20;
 
-// Hermes has no names for countries, so a phone shows the code.
-const countries = Intl.DisplayNames && new Intl.DisplayNames('en', { type: 'region' });
-
 /** Cities that hold places come first, then names that start with the search. */
 function matchCities(search, withPlaces) {
     const wanted = foldText(search);
@@ -38,10 +35,7 @@ export default function CityList({ value, onChange }) {
                     key={city.id}
                     icon={MapPin}
                     title={city.name}
-                    subtitle={joinFacts(
-                        countries?.of(city.country) ?? city.country,
-                        !withPlaces.includes(city.id) && 'No places yet',
-                    )}
+                    subtitle={joinFacts(city.countryName, !withPlaces.includes(city.id) && 'No places yet')}
                     right={city.id === value ? <Check size={20} color={colors.link} /> : undefined}
                     onPress={() => onChange(city.id)}
                 />
