@@ -20,7 +20,7 @@ test.each([
     const onChange = jest.fn();
     const picker = await openPicker(<Field label="When" value={value} onChange={onChange} />);
 
-    expect(picker).toMatchObject({ timeZoneName: zone, value: new Date(shown) });
+    expect([picker.timeZoneName, picker.value]).toEqual([zone, new Date(shown)]);
     act(() => picker.onValueChange({}, new Date(picked)));
     if (isIos) await press('Done');
     expect(onChange.mock.calls).toEqual([[expected]]);

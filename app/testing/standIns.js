@@ -46,7 +46,7 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-camera', () => ({
     CameraView: mockView('camera'),
-    useCameraPermissions: () => [{ granted: true, status: 'granted' }, jest.fn()],
+    useCameraPermissions: () => [{ granted: true, status: 'granted' }, jest.fn(), jest.fn()],
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({

@@ -11,9 +11,18 @@ function expo(args, env) {
     });
 }
 
+/** Gradle merges these into the app's manifest, and `introspect` does not show them. */
+function permissionsOfLibraries() {
+    return Object.keys(require('../../package.json').dependencies)
+        .map((name) => path.join(__dirname, '../../../node_modules', name, 'android/src/main/AndroidManifest.xml'))
+        .filter((file) => fs.existsSync(file))
+        .flatMap((file) => fs.readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? []);
+}
+
 describe('the native projects', () => {
     let infoPlist;
     let manifest;
+    let androidStrings;
 
     beforeAll(() => {
         const keys = { GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios-key' };
@@ -21,6 +30,7 @@ describe('the native projects', () => {
             .modResults;
         infoPlist = ios.infoPlist;
         manifest = android.manifest.manifest;
+        androidStrings = android.strings.resources.string;
     });
 
     test('iOS asks only for the camera, the library and location in use, each with its reason', () => {
@@ -33,18 +43,25 @@ describe('the native projects', () => {
     });
 
     test('Android asks only for what the app uses', () => {
-        const asked = manifest['uses-permission']
-            .filter(({ $ }) => $['tools:node'] !== 'remove')
-            .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-        expect(asked.sort()).toEqual([
+        const named = manifest['uses-permission'].map(({ $ }) => $);
+        const asked = new Set([...permissionsOfLibraries(), ...named.map((entry) => entry['android:name'])]);
+        for (const entry of named) if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
+
+        expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
             'ACCESS_COARSE_LOCATION',
             'ACCESS_FINE_LOCATION',
+            'ACCESS_NETWORK_STATE',
             'CAMERA',
             'INTERNET',
             'READ_EXTERNAL_STORAGE',
             'VIBRATE',
             'WRITE_EXTERNAL_STORAGE',
         ]);
+    });
+
+    test("the system's own dialogs are dark on both", () => {
+        expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+        expect(androidStrings.find(({ $ }) => $.name === 'expo_system_ui_user_interface_style')._).toBe('dark');
     });
 
     test('both carry the link scheme and their maps key', () => {
@@ -55,11 +72,11 @@ describe('the native projects', () => {
     });
 });
 
-test('a release build of the phone app with no API address fails', () => {
+test.each(['', 'http://plans.example.com'])('a release build for a phone fails with the API address %p', (address) => {
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'city-plans-build-'));
     // The command that Xcode and Gradle run for a release.
     const bundle = ['--platform', 'android', '--dev', 'false', '--bundle-output', path.join(folder, 'index.bundle')];
-    const { status, stdout, stderr } = expo(['export:embed', ...bundle], { EXPO_PUBLIC_API_URL: '' });
+    const { status, stdout, stderr } = expo(['export:embed', ...bundle], { EXPO_PUBLIC_API_URL: address });
     fs.rmSync(folder, { recursive: true });
 
     expect(stdout + stderr).toContain('Set EXPO_PUBLIC_API_URL');
