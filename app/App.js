@@ -1,32 +1,31 @@
-import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/ErrorBoundary';
+import GestureRoot from './components/GestureRoot';
 import { BannerProvider } from './context/BannerContext';
 import { CityProvider } from './context/CityContext';
 import { DialogProvider } from './context/DialogContext';
 import { SessionProvider } from './context/SessionContext';
+// Loaded now, not at its first use: in a browser it must hear Back before the navigator does.
+import './hooks/useSystemBack';
 import RootNavigator from './navigation/RootNavigator';
 import { watchConnection } from './services/connection';
+import { useFontsSettled } from './services/fonts';
 import { persistOptions, queryClient } from './services/queryClient';
 import { colors, sizes } from './styles';
 
 /** `initialState` is a navigation state to start from, in place of the link that opened the app. */
 export default function App({ initialState }) {
-    const [fontsLoaded, fontsError] = useFonts({ Montserrat_600SemiBold, Montserrat_700Bold });
+    const areFontsSettled = useFontsSettled();
     useEffect(watchConnection, []);
 
-    // A browser swaps a late font in by itself; a phone would keep the fallback.
-    if (!fontsLoaded && !fontsError && Platform.OS !== 'web') return null;
+    if (!areFontsSettled) return null;
 
     return (
-        <GestureHandlerRootView style={styles.window}>
+        <GestureRoot style={styles.window}>
             <StatusBar style="light" />
             <View style={styles.column}>
                 <SafeAreaProvider>
@@ -45,7 +44,7 @@ export default function App({ initialState }) {
                     </ErrorBoundary>
                 </SafeAreaProvider>
             </View>
-        </GestureHandlerRootView>
+        </GestureRoot>
     );
 }
 

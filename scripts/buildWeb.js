@@ -11,7 +11,7 @@ const { resolve } = createRequire(path.join(app, 'package.json'));
 
 /** The server sends these copies as they are, so that no request waits for compression. */
 function compressFiles() {
-    const files = fs.readdirSync(dist, { recursive: true }).filter((file) => /\.(js|css|ttf|wasm)$/.test(file));
+    const files = fs.readdirSync(dist, { recursive: true }).filter((file) => /\.(js|css|wasm)$/.test(file));
     for (const file of files.map((name) => path.join(dist, name))) {
         const bytes = fs.readFileSync(file);
         const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
