@@ -25,7 +25,7 @@ const INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](
 export const isId = (value) => typeof value === 'string' && UUID.test(value);
 
 /** True for a day that exists: Date would roll 30 February over into March. */
-export const isDate = (value) => DATE.test(value) && new Date(value).toJSON()?.startsWith(value) === true;
+const isDate = (value) => DATE.test(value) && new Date(value).toJSON()?.startsWith(value) === true;
 
 const passes = (check) => (value) => value == null || check(value);
 const blankToNull = (value) => (value === '' ? null : value);

@@ -5,17 +5,17 @@ import { id, text } from '../fields.js';
 export const PHONE_ADVICE = 'Enter the number with its country code, such as +34 612 345 678.';
 export const BIO_MAX = 160;
 
-export const email = () =>
+const email = () =>
     text(1, 254)
         .transform((value) => (typeof value === 'string' ? value.toLowerCase() : value))
         .email('Enter an email address such as ana@example.com.')
         .label('Email');
 
-export const password = () => string().max(200).label('Password');
+const password = () => string().max(200).label('Password');
 
-export const newPassword = () => password().min(8, '${path} needs at least ${min} characters.');
+const newPassword = () => password().min(8, '${path} needs at least ${min} characters.');
 
-export const displayName = () => text(2, 40).label('Name');
+const displayName = () => text(2, 40).label('Name');
 
 const phone = () =>
     text(0, 30)

@@ -6,7 +6,7 @@ import { toRadians } from '../geo.js';
  */
 
 export const CLOSEST_SPAN = 0.0008;
-export const WIDEST_SPAN = 60;
+const WIDEST_SPAN = 60;
 const MAX_LAT = 85;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));

@@ -1,10 +1,10 @@
 const MB = 1024 * 1024;
 
-export const PHOTO_MAX_BYTES = 10 * MB;
-export const PHOTO_MAX_PIXELS = 52_000_000;
+const PHOTO_MAX_BYTES = 10 * MB;
+const PHOTO_MAX_PIXELS = 52_000_000;
 export const VIDEO_MAX_BYTES = 100 * MB;
-export const VIDEO_MAX_SECONDS = 60;
-export const DOCUMENT_MAX_BYTES = 10 * MB;
+const VIDEO_MAX_SECONDS = 60;
+const DOCUMENT_MAX_BYTES = 10 * MB;
 export const VENUE_MAX_MEDIA = 30;
 
 // A phone told to stop recording at 60 s writes a few frames more.

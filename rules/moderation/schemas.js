@@ -1,7 +1,7 @@
 import { boolean, object, string } from 'yup';
 import { id, optionalText, paging, text } from '../fields.js';
 
-export const REPORT_TARGETS = ['review', 'comment', 'user', 'venue'];
+const REPORT_TARGETS = ['review', 'comment', 'user', 'venue'];
 
 export const REPORT_REASONS = {
     spam: 'Spam',

@@ -3,7 +3,7 @@ import { id, instant, localTime, text, wholeNumber } from '../fields.js';
 import { isCurrency, MAX_PRICE_MINOR } from '../money.js';
 
 export const MAX_TICKET_TYPES = 10;
-export const MAX_BODY_LENGTH = 5000;
+const MAX_BODY_LENGTH = 5000;
 export const ASSUMED_EVENT_HOURS = 6;
 
 export const ticketTypeSchema = object({

@@ -7,7 +7,7 @@ import { guestsOf } from './status.js';
  * `{tableId, partySize, start, end}`, in epoch milliseconds; its end is the first moment that the table is free.
  */
 
-export const seats = (table, partySize) => table.minSeats <= partySize && partySize <= table.maxSeats;
+const seats = (table, partySize) => table.minSeats <= partySize && partySize <= table.maxSeats;
 
 export const stayFrom = (start, partySize, stayMinutes) => ({ partySize, start, end: start + stayMinutes * MINUTE_MS });
 
@@ -18,7 +18,7 @@ export function freeTables({ tables, stays }, { start, end }) {
 
 const smallest = (tables) => tables.sort((a, b) => a.maxSeats - b.maxSeats || b.minSeats - a.minSeats)[0] ?? null;
 
-export const smallestFreeTable = (floor, stay) =>
+const smallestFreeTable = (floor, stay) =>
     smallest(freeTables(floor, stay).filter((table) => seats(table, stay.partySize)));
 
 /** For the venue's own use: a table's minimum only keeps online bookings off it. */

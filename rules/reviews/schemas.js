@@ -2,7 +2,7 @@ import { array, boolean, number, object, string } from 'yup';
 import { id, paging, text, wholeNumber } from '../fields.js';
 
 export const STARS = [1, 2, 3, 4, 5];
-export const REVIEW_MIN_LENGTH = 10;
+const REVIEW_MIN_LENGTH = 10;
 export const REVIEW_MAX_LENGTH = 1000;
 export const REVIEW_MAX_PHOTOS = 3;
 export const REVIEW_SORTS = ['newest', 'helpful', 'highest', 'lowest'];

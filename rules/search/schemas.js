@@ -6,8 +6,8 @@ import { MAX_PARTY } from '../reservations/limits.js';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
-export const SORTS = ['best', 'nearest', 'rating'];
-export const EVENT_TIMES = ['tonight', 'tomorrow', 'weekend'];
+const SORTS = ['best', 'nearest', 'rating'];
+const EVENT_TIMES = ['tonight', 'tomorrow', 'weekend'];
 
 /** 'west,south,east,north' as an object, or null when it is not that. West beyond east crosses the date line. */
 export function parseBbox(value) {
