@@ -24,7 +24,7 @@ export default function PostLine({ post, badge, children, ...props }) {
                     {post.title}
                 </Text>
                 <View style={[layout.wrap, styles.facts]}>
-                    <View style={[layout.shrink, styles.words]}>{children}</View>
+                    <View style={[styles.words, styles.lines]}>{children}</View>
                     {badge}
                 </View>
             </View>
@@ -36,5 +36,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
     picture: { width: 72, height: 72, borderRadius: radii.slot },
     words: { gap: 2 },
-    facts: { justifyContent: 'space-between', rowGap: space.xs },
+    facts: { rowGap: space.xs },
+    // A fixed basis, so that the badges of one list sit alike whatever the words beside them.
+    lines: { flexGrow: 1, flexShrink: 1, flexBasis: 132 },
 });

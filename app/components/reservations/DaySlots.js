@@ -78,7 +78,7 @@ function Sittings({ groups, chosen, onChoose }) {
             nestedScrollEnabled
             persistentScrollbar
             keyboardShouldPersistTaps="handled"
-            style={{ maxHeight: room }}
+            style={[styles.scroller, { maxHeight: room }]}
             contentContainerStyle={[layout.stack, styles.grids]}
         >
             {grids}
@@ -88,5 +88,6 @@ function Sittings({ groups, chosen, onChoose }) {
 
 const styles = StyleSheet.create({
     // A grid overhangs by half a gap, which would otherwise be enough to scroll.
-    grids: { paddingBottom: space.xs },
+    scroller: { marginHorizontal: -space.xs },
+    grids: { paddingHorizontal: space.xs, paddingBottom: space.xs },
 });
