@@ -35,13 +35,14 @@ describe("the specification's data model", () => {
             'id ownerId name category area lat lng address hours menuUrl mediaIds ratingAvg ratingCount status':
                 await ana.get(`/venues/${venue.id}`),
             'id venueId kind title body startsAt endsAt status': post,
-            'id name priceMinor currency capacity sold': post.ticketTypes[0],
+            'id postId name priceMinor currency capacity sold': post.ticketTypes[0],
             'id ticketTypeId buyerId qty qrToken status paymentRef scannedAt': await event.buy(ana, 1),
             'id venueId userId date time partySize note status createdAt': await reserve(),
             'userId targetType targetId createdAt': await ana.post('/saves', { targetType: 'post', targetId: post.id }),
             'userId targetId date': await ana.post('/going', { targetId: post.id }),
             'id venueId userId stars text createdAt editedAt': await review(),
             'id venueId userId text createdAt hidden': await comment('Hello'),
+            'venueId userId role': await owner.post(`/venues/${venue.id}/staff`, { handle: ana.handle }),
             'code earnedAt': (await ana.get('/me')).achievements[0],
             'day views saves goings taps': (await owner.get(`/metrics/${post.id}`, { days: 7 })).days[0],
         };

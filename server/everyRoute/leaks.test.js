@@ -5,7 +5,7 @@ import { useRehearsal } from '../testing/rehearsal.js';
 import { nameOf, sampleInput, sampleRows, toRequest } from '../testing/sampleRequests.js';
 
 // These show who somebody is, which is public. What they must not show is where that person is going.
-const ABOUT_PEOPLE = ['GET /users', 'GET /users/:id', 'GET /users/:id/plans', 'GET /follows'];
+const ABOUT_PEOPLE = ['GET /users', 'GET /users/:id', 'GET /users/:id/plans', 'GET /follows', 'POST /follows'];
 
 const routes = await loadRoutes();
 let rows, zelda, strangers, friend, secrets;
