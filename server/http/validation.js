@@ -1,7 +1,7 @@
 import { ValidationError } from 'yup';
 import { Refusal } from '../errors.js';
 
-export const MAX_DEPTH = 12;
+const MAX_DEPTH = 12;
 const MAX_VALUES = 10_000;
 
 const unreadable = (message) => new Refusal(400, 'invalid_input', message);

@@ -24,7 +24,7 @@ const ticketOffer = (now) => sql`(
 )`;
 
 /** What `toPostCard` reads, from `posts` joined to `venues`. */
-export const postCardColumns = (now) => [...POST_SUMMARY_COLUMNS, ticketOffer(now).as('ticketOffer')];
+const postCardColumns = (now) => [...POST_SUMMARY_COLUMNS, ticketOffer(now).as('ticketOffer')];
 
 export const postSummary = object({
     id: string,
