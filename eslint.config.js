@@ -97,7 +97,10 @@ export default [
         },
     },
     { files: ['app/**/*.web.js'], languageOptions: { globals: globals.browser } },
-    { files: ['app/*.config.js', 'app/testing/**'], languageOptions: { globals: globals.node } },
+    {
+        files: ['app/*.config.js', 'app/testing/**', 'app/__tests__/build/**'],
+        languageOptions: { globals: globals.node },
+    },
     { files: tests.map((pattern) => `app/${pattern}`), languageOptions: { globals: globals.jest } },
     { files: tests, rules: { 'import/no-restricted-paths': 'off' } },
 ];

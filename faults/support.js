@@ -6,7 +6,7 @@ import { onPostgres } from '../server/testing/testServer.js';
 
 export const POSTGRES_ONLY = { skip: !onPostgres && 'needs PostgreSQL' };
 
-export const dateIn = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+const dateIn = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 
 /** Tries `check` until it gives something without throwing, for what another process does in its own time. */
 export async function eventually(check) {

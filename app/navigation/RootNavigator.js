@@ -37,8 +37,8 @@ export default function RootNavigator({ initialState }) {
         >
             <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withLayers}>
                 <Stack.Screen name="Tabs" component={Tabs} />
-                {ROUTES.map(({ name, component, options }) => (
-                    <Stack.Screen key={name} name={name} component={component} options={options} />
+                {ROUTES.map(({ name, getComponent, options }) => (
+                    <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
                 ))}
             </Stack.Navigator>
             <LiveUpdates />

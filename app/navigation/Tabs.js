@@ -21,12 +21,12 @@ import TabBar from './TabBar';
 const Tab = createBottomTabNavigator();
 
 export const TABS = [
-    { name: 'Feed', path: 'app/feed', component: FeedScreen, icon: Sparkles },
-    { name: 'Explore', path: 'app/explore', component: ExploreScreen, icon: Search },
-    { name: 'Map', path: 'app/map', component: MapScreen, icon: MapIcon },
-    { name: 'Tickets', path: 'app/tickets', component: TicketsScreen, icon: Ticket },
-    { name: 'Profile', path: 'app/profile', component: ProfileScreen, icon: User },
-    { name: 'Business', path: 'app/business', component: BusinessScreen, icon: Store },
+    { name: 'Feed', path: 'app/feed', getComponent: () => FeedScreen, icon: Sparkles },
+    { name: 'Explore', path: 'app/explore', getComponent: () => ExploreScreen, icon: Search },
+    { name: 'Map', path: 'app/map', getComponent: () => MapScreen, icon: MapIcon },
+    { name: 'Tickets', path: 'app/tickets', getComponent: () => TicketsScreen, icon: Ticket },
+    { name: 'Profile', path: 'app/profile', getComponent: () => ProfileScreen, icon: User },
+    { name: 'Business', path: 'app/business', getComponent: () => BusinessScreen, icon: Store },
 ];
 
 const OPTIONS = {
@@ -47,8 +47,8 @@ export default function Tabs() {
             screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
             tabBar={(props) => <TabBar {...props} hidden={user?.venues?.length > 0 ? null : 'Business'} />}
         >
-            {TABS.map(({ name, component, icon }) => (
-                <Tab.Screen key={name} name={name} component={component} options={{ tabBarIcon: icon }} />
+            {TABS.map(({ name, getComponent, icon }) => (
+                <Tab.Screen key={name} name={name} getComponent={getComponent} options={{ tabBarIcon: icon }} />
             ))}
         </Tab.Navigator>
     );

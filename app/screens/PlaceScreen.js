@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionBar from '../components/ActionBar';
 import HoursPanel from '../components/hours/HoursPanel';
 import MediaCarousel from '../components/media/MediaCarousel';
+import PlaceChips from '../components/places/PlaceChips';
 import PlaceDetails from '../components/places/PlaceDetails';
 import PlaceHeading from '../components/places/PlaceHeading';
 import PlaceTopBar, { useScrollFade } from '../components/places/PlaceTopBar';
@@ -20,7 +21,9 @@ const BAR_CLEARANCE = 120;
 export default function PlaceScreen({ route }) {
     const { id } = route.params;
     const { query, place } = usePlaceAtOnce(id);
-    // Most of the page is below the fold, and must not hold up the first frame or the slide in.
+    // The picture and the name come first, then the rest of the screen, then what is below the fold. Neither of
+    // those may hold up the first frame or the slide in.
+    const hasOpened = useDeferredValue(true, false);
     const page = useDeferredValue(query.data, null) ?? undefined;
     const { fade, scrollProps } = useScrollFade();
     const scroller = useRef(null);
@@ -38,7 +41,7 @@ export default function PlaceScreen({ route }) {
     const showReviews = () =>
         voices.current?.measure((_, y) => scroller.current?.scrollTo({ y: y + sizes.hero - BAR_CLEARANCE }));
 
-    const actions = (
+    const actions = hasOpened && (
         <ActionBar row>
             <View style={styles.going}>
                 <GoingButton place={place} />
@@ -61,11 +64,17 @@ export default function PlaceScreen({ route }) {
                     seed={id}
                 />
                 <View style={styles.body}>
-                    <PlaceHeading place={place} onShowReviews={showReviews} />
-                    <HoursPanel place={place} />
-                    <QueryState query={{ ...query, data: page }} compact>
-                        {() => <PlaceDetails place={page} voicesRef={voices} />}
-                    </QueryState>
+                    <PlaceHeading place={place} onShowReviews={showReviews}>
+                        {hasOpened && <PlaceChips place={place} />}
+                    </PlaceHeading>
+                    {hasOpened && (
+                        <>
+                            <HoursPanel place={place} />
+                            <QueryState query={{ ...query, data: page }} compact>
+                                {() => <PlaceDetails place={page} voicesRef={voices} />}
+                            </QueryState>
+                        </>
+                    )}
                 </View>
             </Screen>
         </View>

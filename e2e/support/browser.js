@@ -13,8 +13,12 @@ function findChromium() {
     return found;
 }
 
-export const launchChromium = (args = []) =>
-    chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...args] });
+export const launchOptions = (args = []) => ({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', ...args],
+});
+
+export const launchChromium = (args) => chromium.launch(launchOptions(args));
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };

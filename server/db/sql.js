@@ -22,6 +22,9 @@ export async function inTransaction(ctx, work) {
 /** A parameter that the planner cannot see, so that it makes one plan for all values and keeps it. */
 export const unseen = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
 
+/** The rows of a long statement that is all in snake_case already, which spares Kysely a copy of its every part. */
+export const rowsOf = async (db, statement) => (await db.executeQuery(statement.compile(db.withoutPlugins()))).rows;
+
 /** A field's column, for SQL that Kysely does not translate. */
 export const columnName = (field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 

@@ -5,15 +5,15 @@ import { bearerToken, findSession } from '../features/accounts/sessions.js';
 import { anyone, enforceAccess } from './access.js';
 import { remoteAddress } from './address.js';
 import { answerOnce, idempotencyKeyOf } from './idempotency.js';
-import { validate } from './validation.js';
+import { queryValidator, validate } from './validation.js';
 
 const isIdName = (name) => name === 'id' || name.endsWith('Id');
 
-function readInput(route, request) {
+function readInput(route, readQuery, request) {
     if (Object.entries(request.params).some(([name, value]) => isIdName(name) && !isId(value))) throw notFound('item');
     return {
         params: route.params ? validate(route.params, request.params) : request.params,
-        query: route.query && validate(route.query, request.query),
+        query: readQuery?.(request.query),
         body: route.body && validate(route.body, request.body),
     };
 }
@@ -34,6 +34,7 @@ function readInput(route, request) {
 export function mountRoute(app, services, route) {
     const { method, url, access, returns } = route;
     if (!access) throw new Error(`${method} ${url} states no access rule`);
+    const readQuery = route.query && queryValidator(route.query);
 
     // Before the body is read, so that a stranger cannot make us parse one.
     async function identify(request) {
@@ -51,7 +52,7 @@ export function mountRoute(app, services, route) {
             request,
             reply,
             ...found,
-            ...readInput(route, request),
+            ...readInput(route, readQuery, request),
         };
         const key = route.idempotent === true && idempotencyKeyOf(request);
         const work = (workCtx) => route.handler(workCtx, input);

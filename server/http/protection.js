@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@city-plans/rules/constants.js';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import helmet from 'helmet';
 import { Refusal } from '../errors.js';
 import { remoteAddress } from './address.js';
 
@@ -16,11 +16,24 @@ const WEB_APP_POLICY = {
     upgradeInsecureRequests: null,
 };
 
-/** Browser security headers and the overall limit on one address's requests. */
-export async function registerProtection(app, config) {
-    await app.register(helmet, {
+/** Helmet's headers never vary here, so they are worked out once and not for each request. */
+function securityHeaders() {
+    const headers = {};
+    const collector = { setHeader: (name, value) => (headers[name] = value), removeHeader() {} };
+    const policies = {
         contentSecurityPolicy: { directives: WEB_APP_POLICY },
         crossOriginResourcePolicy: { policy: 'cross-origin' },
+    };
+    helmet(policies)({}, collector, () => {});
+    return headers;
+}
+
+/** Browser security headers and the overall limit on one address's requests. */
+export async function registerProtection(app, config) {
+    const headers = securityHeaders();
+    app.addHook('onRequest', (_request, reply, done) => {
+        reply.headers(headers);
+        done();
     });
     // Only Expo's dev server puts the web app on another origin than the API.
     if (config.lan) await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });

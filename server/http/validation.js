@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { ValidationError } from 'yup';
 import { Refusal } from '../errors.js';
 
@@ -42,4 +43,17 @@ export function validate(schema, input) {
     } catch (error) {
         throw toRefusal(error);
     }
+}
+
+const mayBeLeftOut = (field) =>
+    field.deps.length === 0 && field.getDefault() === undefined && field.isValidSync(undefined);
+
+/**
+ * `validate` for a query string. A search has twenty filters and uses three, and yup spends as long on a field that is
+ * left out as on one that is given, so each set of fields gets a schema of its own.
+ */
+export function queryValidator(schema) {
+    const optional = Object.keys(schema.fields).filter((name) => mayBeLeftOut(schema.fields[name]));
+    const narrowed = new LRUCache({ max: 100, memoMethod: (absent) => schema.omit(absent.split(',')) });
+    return (query) => validate(narrowed.memo(optional.filter((name) => !(name in query)).join()), query);
 }

@@ -1,22 +1,13 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Globe from 'lucide-react-native/icons/globe';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
-import { callPhone, openLink } from '../../services/links';
-import { openScreen } from '../../services/navigation';
 import { layout, sizes, space } from '../../styles';
-import Chip from '../Chip';
-import ChipRow from '../ChipRow';
-import DirectionsChip from '../map/DirectionsChip';
 import Note from '../Note';
-import WriteReviewChip from '../reviews/WriteReviewChip';
 import Tappable from '../Tappable';
 import Text from '../Text';
 import PlaceFacts from './PlaceFacts';
 import Rating from './Rating';
 
-export default function PlaceHeading({ place, onShowReviews }) {
+export default function PlaceHeading({ place, onShowReviews, children }) {
     return (
         <View style={styles.heading}>
             <View style={layout.tight}>
@@ -37,15 +28,7 @@ export default function PlaceHeading({ place, onShowReviews }) {
                     This place is not listed, so only you can see it.
                 </Note>
             )}
-            <ChipRow bleed>
-                {place.isOwner && (
-                    <Chip title="Edit" icon={Pencil} onPress={() => openScreen('EditVenue', { venueId: place.id })} />
-                )}
-                <DirectionsChip place={place} />
-                {place.phone ? <Chip title="Call" icon={Phone} onPress={() => callPhone(place.phone)} /> : null}
-                <WriteReviewChip place={place} />
-                {place.website ? <Chip title="Website" icon={Globe} onPress={() => openLink(place.website)} /> : null}
-            </ChipRow>
+            {children}
         </View>
     );
 }

@@ -6,9 +6,9 @@ import SignInScreen from '../../screens/SignInScreen';
 import { COVER_OPTIONS } from '../options';
 
 export default [
-    { name: 'City', component: CityScreen, path: 'app/city' },
-    { name: 'SignIn', component: SignInScreen, path: 'app/sign-in', options: COVER_OPTIONS },
-    { name: 'EditProfile', component: EditProfileScreen, path: 'app/edit-profile' },
-    { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'app/delete-account' },
-    { name: 'Notices', component: NoticesScreen, path: 'app/notices' },
+    { name: 'City', getComponent: () => CityScreen, path: 'app/city' },
+    { name: 'SignIn', getComponent: () => SignInScreen, path: 'app/sign-in', options: COVER_OPTIONS },
+    { name: 'EditProfile', getComponent: () => EditProfileScreen, path: 'app/edit-profile' },
+    { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen, path: 'app/delete-account' },
+    { name: 'Notices', getComponent: () => NoticesScreen, path: 'app/notices' },
 ];

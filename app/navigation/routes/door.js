@@ -2,6 +2,6 @@ import ScannerScreen from '../../screens/ScannerScreen';
 import StaffScreen from '../../screens/StaffScreen';
 
 export default [
-    { name: 'Scanner', component: ScannerScreen, path: 'app/venue/:venueId/scanner' },
-    { name: 'Staff', component: StaffScreen, path: 'app/venue/:venueId/staff' },
+    { name: 'Scanner', getComponent: () => ScannerScreen, path: 'app/venue/:venueId/scanner' },
+    { name: 'Staff', getComponent: () => StaffScreen, path: 'app/venue/:venueId/staff' },
 ];

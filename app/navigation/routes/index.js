@@ -11,7 +11,7 @@ import reviews from './reviews';
 import social from './social';
 import tickets from './tickets';
 
-/** Every stack screen, as `{name, component, path, options}`. */
+/** Every stack screen, as `{name, getComponent, path, options}`. Its code first runs when it opens. */
 export const ROUTES = [
     accounts,
     door,
@@ -24,5 +24,5 @@ export const ROUTES = [
     reviews,
     social,
     tickets,
-    { name: 'NotFound', component: NotFoundScreen, path: 'app/*' },
+    { name: 'NotFound', getComponent: () => NotFoundScreen, path: 'app/*' },
 ].flat();

@@ -1,3 +1,3 @@
 import VenueMediaScreen from '../../screens/VenueMediaScreen';
 
-export default [{ name: 'VenueMedia', component: VenueMediaScreen, path: 'app/business/:venueId/media' }];
+export default [{ name: 'VenueMedia', getComponent: () => VenueMediaScreen, path: 'app/business/:venueId/media' }];

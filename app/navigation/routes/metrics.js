@@ -1,3 +1,3 @@
 import MetricsScreen from '../../screens/MetricsScreen';
 
-export default [{ name: 'Metrics', component: MetricsScreen, path: 'app/post/:postId/metrics' }];
+export default [{ name: 'Metrics', getComponent: () => MetricsScreen, path: 'app/post/:postId/metrics' }];

@@ -5,8 +5,8 @@ import ReserveScreen from '../../screens/ReserveScreen';
 import { SHEET_OPTIONS } from '../options';
 
 export default [
-    { name: 'Reserve', component: ReserveScreen, path: 'app/reserve/:venueId', options: SHEET_OPTIONS },
-    { name: 'Booking', component: BookingScreen, path: 'app/booking/:id' },
-    { name: 'DayBook', component: DayBookScreen, path: 'app/day-book/:venueId' },
-    { name: 'BookingSettings', component: BookingSettingsScreen, path: 'app/booking-settings/:venueId' },
+    { name: 'Reserve', getComponent: () => ReserveScreen, path: 'app/reserve/:venueId', options: SHEET_OPTIONS },
+    { name: 'Booking', getComponent: () => BookingScreen, path: 'app/booking/:id' },
+    { name: 'DayBook', getComponent: () => DayBookScreen, path: 'app/day-book/:venueId' },
+    { name: 'BookingSettings', getComponent: () => BookingSettingsScreen, path: 'app/booking-settings/:venueId' },
 ];

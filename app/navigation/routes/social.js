@@ -7,12 +7,12 @@ import SavedScreen from '../../screens/SavedScreen';
 import UserScreen from '../../screens/UserScreen';
 
 export default [
-    { name: 'User', component: UserScreen, path: 'app/user/:id' },
-    { name: 'Plans', component: PlansScreen, path: 'app/user/:userId/plans' },
-    { name: 'FriendsPlans', component: PlansScreen, path: 'app/plans' },
-    { name: 'Follows', component: FollowsScreen, path: 'app/follows' },
-    { name: 'FindPeople', component: FindPeopleScreen, path: 'app/people' },
-    { name: 'Blocked', component: BlockedScreen, path: 'app/blocked' },
-    { name: 'Saved', component: SavedScreen, path: 'app/saved' },
-    { name: 'Going', component: GoingScreen, path: 'app/going/:targetId' },
+    { name: 'User', getComponent: () => UserScreen, path: 'app/user/:id' },
+    { name: 'Plans', getComponent: () => PlansScreen, path: 'app/user/:userId/plans' },
+    { name: 'FriendsPlans', getComponent: () => PlansScreen, path: 'app/plans' },
+    { name: 'Follows', getComponent: () => FollowsScreen, path: 'app/follows' },
+    { name: 'FindPeople', getComponent: () => FindPeopleScreen, path: 'app/people' },
+    { name: 'Blocked', getComponent: () => BlockedScreen, path: 'app/blocked' },
+    { name: 'Saved', getComponent: () => SavedScreen, path: 'app/saved' },
+    { name: 'Going', getComponent: () => GoingScreen, path: 'app/going/:targetId' },
 ];

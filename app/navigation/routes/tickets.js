@@ -7,11 +7,11 @@ import TicketScreen from '../../screens/TicketScreen';
 import VenuePostsScreen from '../../screens/VenuePostsScreen';
 
 export default [
-    { name: 'Post', component: PostScreen, path: 'app/post/:id' },
-    { name: 'Checkout', component: CheckoutScreen, path: 'app/post/:postId/checkout' },
-    { name: 'Ticket', component: TicketScreen, path: 'app/ticket/:id' },
-    { name: 'VenuePosts', component: VenuePostsScreen, path: 'app/venue/:venueId/posts' },
-    { name: 'NewPost', component: NewPostScreen, path: 'app/venue/:venueId/posts/new/:kind' },
-    { name: 'ManagePost', component: ManagePostScreen, path: 'app/post/:id/manage' },
-    { name: 'EditPost', component: EditPostScreen, path: 'app/post/:id/edit' },
+    { name: 'Post', getComponent: () => PostScreen, path: 'app/post/:id' },
+    { name: 'Checkout', getComponent: () => CheckoutScreen, path: 'app/post/:postId/checkout' },
+    { name: 'Ticket', getComponent: () => TicketScreen, path: 'app/ticket/:id' },
+    { name: 'VenuePosts', getComponent: () => VenuePostsScreen, path: 'app/venue/:venueId/posts' },
+    { name: 'NewPost', getComponent: () => NewPostScreen, path: 'app/venue/:venueId/posts/new/:kind' },
+    { name: 'ManagePost', getComponent: () => ManagePostScreen, path: 'app/post/:id/manage' },
+    { name: 'EditPost', getComponent: () => EditPostScreen, path: 'app/post/:id/edit' },
 ];

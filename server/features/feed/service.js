@@ -1,6 +1,6 @@
 import { CATEGORIES, DAY_MS } from '@city-plans/rules/constants.js';
 import { later } from '../../clock.js';
-import { amongIds } from '../../db/sql.js';
+import { amongIds, rowsOf } from '../../db/sql.js';
 import { friendsGoing } from '../plans/service.js';
 import { selectPostCards, toPostCard } from '../posts/card.js';
 import { locate } from '../search/nearness.js';
@@ -57,7 +57,7 @@ export async function readFeed(ctx, viewer, query) {
     ]);
 
     const rank = state.affinities ? rankByTaste : rankForNewcomer;
-    const { rows } = await rank({ ...state, city, going, size: query.limit + 1, now: ctx.now }).execute(ctx.db);
+    const rows = await rowsOf(ctx.db, rank({ ...state, city, going, size: query.limit + 1, now: ctx.now }));
     const ranked = rows.slice(0, query.limit);
     const cards = await cardsById(ctx, ranked, state.origin);
 

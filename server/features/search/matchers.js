@@ -13,6 +13,8 @@ const MIN_TYPO_WORD = 4;
 const TYPO_STEM = 5;
 const DISH_STEM = 12;
 const KIND_OF_PLACE = /^(restaurants?|food|cuisine|places?)$/;
+// Half of all dishes have one of these, so an index only loses time on them.
+const JOINING_WORD = /^([a-z]{1,2}|with|and|the|con|del|amb|mit|und)$/;
 
 // The indexes are built on these expressions, apart from NAME.
 const LETTERS = sql`replace(venues.search_name, ' ', '')`;
@@ -74,9 +76,13 @@ function nameMatchers(letters, words, isRanked) {
     return [...close, ...loose].map((condition) => matcher('name', condition));
 }
 
+function tellingOf(words, filler) {
+    const telling = words.filter((word) => !filler.test(word));
+    return telling.length > 0 ? telling : words;
+}
+
 function cuisineMatcher(words) {
-    const telling = words.filter((word) => !KIND_OF_PLACE.test(word));
-    const wanted = telling.length > 0 ? telling : words;
+    const wanted = tellingOf(words, KIND_OF_PLACE);
     if (wanted.length === 1) return matcher('cuisine', (value) => startsWords(CUISINES, wanted, value));
     const namesCuisine = sql`${CUISINES} like any(${wordStarts(wanted)}::text[])`;
     return matcher('cuisine', (value) => sql`${startsWords(NAME_AND_CUISINES, wanted, value)} and ${namesCuisine}`);
@@ -100,7 +106,9 @@ function dishMatcher(words) {
     // Several words have to be those of one dish.
     const isSettled = words.length === 1 && stems[0] === words[0];
     const where = allOf([sql`venues.dish_words @@ ${shown(startOf(stems), 'tsquery')}`, !isSettled && exist]);
-    const hits = sql`select venue_id as id from menu_items where words_of(search_text) @@ ${hidden(startOf(words), 'tsquery')}`;
+    const telling = tellingOf(words, JOINING_WORD);
+    const lookUp = sql`words_of(search_text) @@ ${hidden(startOf(telling), 'tsquery')}`;
+    const hits = sql`select venue_id as id from menu_items where ${lookUp} and ${isDish}`;
     return { kind: 'dish', where, indexed: where, hits, text };
 }
 

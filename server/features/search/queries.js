@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { PLAN_EACH_TIME } from '../../db/pool.js';
+import { rowsOf } from '../../db/sql.js';
 import { VERSION } from './cardTexts.js';
 import { allOf } from './filters.js';
 
-const LONGEST_WALK = 2000;
+const LONGEST_WALK = 1000;
 
 function whyMatched(matchers) {
     const reasons = matchers.map(
@@ -18,11 +19,11 @@ function whyMatched(matchers) {
  * PostgreSQL 15 cannot break ties within a walk of a distance index, so the walk takes all ties along and the outer
  * query settles them.
  */
-async function selectFrom(db, { matchers, keys, hasText, scope }, { source, where, order }, page) {
+function selectFrom(db, { matchers, keys, hasText, scope }, { source, where, order }, page) {
     const { filters, columns, after, size, isPlain } = page;
     const isAfter =
         after && sql`(${sql.join(keys)}, venues.id) > (${after[0]}::float8, ${after[1]}::float8, ${after[2]}::uuid)`;
-    const { rows } = await sql`${sql.raw(isPlain && !hasText ? '' : PLAN_EACH_TIME)}
+    const statement = sql`${sql.raw(isPlain && !hasText ? '' : PLAN_EACH_TIME)}
         select ${sql.raw(['id', 'version', ...columns].join())}, ${whyMatched(matchers)} as match, first_key, second_key
         from (
             select venues.*, ${VERSION} as version, ${keys[0]} as first_key, ${keys[1]} as second_key
@@ -32,8 +33,8 @@ async function selectFrom(db, { matchers, keys, hasText, scope }, { source, wher
             fetch first ${sql.lit(size)} rows with ties
         ) venues
         order by first_key, second_key, id
-        limit ${sql.lit(size)}`.execute(db);
-    return rows;
+        limit ${sql.lit(size)}`;
+    return rowsOf(db, statement);
 }
 
 /**
@@ -59,13 +60,13 @@ export async function selectStage(db, stage, page) {
  * Up to `most` `{number, id}` for the matchers from `first` on, in their order; later ones do not run once it has
  * enough. Each is materialized so that it is planned without regard to the limit, and never run in parallel.
  */
-export async function selectHits(db, matchers, first, most) {
+export function selectHits(db, matchers, first, most) {
     const wanted = matchers.map(({ hits }, number) => ({ hits, number, name: sql.raw(`hits_${number}`) })).slice(first);
     const tables = wanted.map(({ name, hits }) => sql`${name} as materialized (${hits})`);
     const rows = wanted.map(({ name, number }) => sql`select ${sql.lit(number)} as number, id from ${name}`);
     const query = sql`${sql.raw(first > 0 ? PLAN_EACH_TIME : '')}
         with ${sql.join(tables)} ${sql.join(rows, sql` union all `)} limit ${sql.lit(most)}`;
-    return (await query.execute(db)).rows;
+    return rowsOf(db, query);
 }
 
 /** The areas that a city's live venues name. It hops through the index, one look-up for each area. */

@@ -64,6 +64,16 @@ async function* byBestMatch(db, matchers, centre) {
     }
 }
 
+/** For a list that mixes all matches. Once one is common a walk is short, so the rest are tried on it unweighed. */
+async function worthTrying(db, matchers) {
+    const found = [];
+    for await (const matcher of weigh(db, matchers)) {
+        found.push(matcher);
+        if (!matcher.ids) return [...found, ...matchers.slice(matcher.number + 1)];
+    }
+    return found;
+}
+
 function matchingAny(matchers) {
     const either = (form, separator) =>
         sql`(${sql.join(
@@ -82,8 +92,7 @@ function matchingAny(matchers) {
 export async function* stagesFor(db, matchers, { sort, centre, bbox, maxKm }) {
     if (matchers && sort === 'best') return yield* byBestMatch(db, matchers, centre);
 
-    const found = [];
-    for await (const matcher of weigh(db, matchers ?? [])) found.push(matcher);
+    const found = await worthTrying(db, matchers ?? []);
     if (matchers && found.length === 0) return;
 
     const stage = { number: 0, matchers: [], ...(matchers && matchingAny(found)) };
