@@ -26,7 +26,7 @@ function readInput(route, readQuery, request) {
  *   params, query, body  yup schemas. Path parameters named `id` or `…Id` are checked without one.
  *   upload               true when the body is multipart; the handler reads it from `request`
  *   returns              the reply's shape, or a content type for a file; with neither, the reply is 204.
- *                        A handler that gives a string has written the JSON of that shape itself.
+ *                        A handler that gives a Buffer has written the JSON of that shape itself.
  *   idempotent           true to run the handler in one transaction, once per Idempotency-Key;
  *                        'byHandler' when the handler honours the key itself
  *   handler(ctx, {user, params, query, body, record, venue, address, request, reply})
@@ -59,7 +59,7 @@ export function mountRoute(app, services, route) {
         const answer = await (key ? answerOnce(ctx, request, key, work) : work(ctx));
         if (!returns) return reply.code(204).send();
         if (typeof returns === 'string' && answer !== reply) reply.type(returns);
-        else if (typeof answer === 'string') reply.type('application/json');
+        else if (Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
         return answer;
     }
 

@@ -1,19 +1,22 @@
 import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiledOnce.js';
 import { isClaiming } from '../claims/service.js';
-import { toVenueDetails } from '../venues/details.js';
+import { toVenueDetails, VENUE_DETAIL_COLUMNS } from '../venues/details.js';
 import { requireShown } from '../venues/service.js';
 import { PARTS } from './parts.js';
 
-const findPlace = compiledOnce(
-    (_db, { id, viewerId }) => sql`
-        select *,
-            owner_id is null and ${isClaiming(viewerId, id)} as is_claim_pending,
-            owner_id is not null
-                and exists (select from staff where venue_id = ${id} and user_id = ${viewerId} and status = 'active') as is_staff,
-            exists (select from media where venue_id = ${id}) as has_gallery
-        from venues where id = ${id}`,
-);
+const findPlace = compiledOnce((db, { id, viewerId }) => {
+    const works = sql`exists (select from staff where venue_id = ${id} and user_id = ${viewerId} and status = 'active')`;
+    return db
+        .selectFrom('venues')
+        .select([...VENUE_DETAIL_COLUMNS, 'menuUrl', 'ratingHistogram'])
+        .select([
+            sql`owner_id is null and ${isClaiming(viewerId, id)}`.as('isClaimPending'),
+            sql`owner_id is not null and ${works}`.as('isStaff'),
+            sql`exists (select from media where venue_id = ${id})`.as('hasGallery'),
+        ])
+        .where('id', '=', id);
+});
 
 /** All that a place's screen shows. `at` moves only the open state, and `lat` and `lng` give the distance. */
 export async function readPlace(ctx, id, viewer, { at, lat, lng }) {

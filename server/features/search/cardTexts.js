@@ -12,7 +12,7 @@ import { toVenueCard, VENUE_CARD_COLUMNS, venueCard } from '../venues/card.js';
  * Reading and writing out a page of cards costs several times what finding them does, so each card is kept as JSON.
  * A search gives every row's version, so a card is never used after its venue has changed, in any process.
  */
-const MOST_BYTES = 8_000_000;
+const MOST_BYTES = 10_000_000;
 
 /** Changes with every write to the row, even within one transaction. */
 export const VERSION = sql`venues.xmin::text || venues.ctid::text`;
@@ -25,13 +25,15 @@ const ownFields = {
 };
 const [writeShared, writeOwn] = [sharedFields, ownFields].map((fields) => compileSerializer(object(fields)));
 
+const [PAGE, FIRST_ITEM, NEXT_ITEM] = ['{"items":[', '{', ',{'].map((text) => Buffer.from(text));
+
 export const foundPlaces = page(extend(venueCard, ownFields));
 
 // One for each database that this process has open.
 const caches = new WeakMap();
 
 function cacheFor({ events }) {
-    const sizeCalculation = ({ text }) => text.length + 200;
+    const sizeCalculation = ({ bytes }) => bytes.length + 400;
     if (!caches.has(events)) caches.set(events, new LRUCache({ maxSize: MOST_BYTES, sizeCalculation }));
     return caches.get(events);
 }
@@ -48,12 +50,12 @@ function writeCard(venue, now) {
     // Midnights and clock changes fall on quarter hours.
     const quarterEnds = now - (now % QUARTER_MS) + QUARTER_MS;
     const until = Math.min(quarterEnds, Date.parse(card.openState.phases[0]?.endsAt) || Infinity);
-    // Through a Buffer, since the serialiser's string is a tree of hundreds of pieces.
-    const text = Buffer.from(writeShared(card).slice(0, -1)).toString();
-    return { text, lat: venue.lat, lng: venue.lng, version: venue.version, from: +now, until };
+    // Not a Buffer, which would keep the whole of the pool that it was cut from.
+    const bytes = new TextEncoder().encode(writeShared(card).slice(1, -1));
+    return { bytes, lat: venue.lat, lng: venue.lng, version: venue.version, from: +now, until };
 }
 
-/** A `foundPlaces` page as JSON, from rows of `{id, version, match, freeTimes}`. */
+/** A `foundPlaces` page as the bytes of its JSON, from rows of `{id, version, match, freeTimes}`. */
 export async function writePage(ctx, rows, origin, nextCursor) {
     const { db, now } = ctx;
     const cards = cacheFor(ctx);
@@ -68,9 +70,10 @@ export async function writePage(ctx, rows, origin, nextCursor) {
         cards.set(venue.id, found.get(venue.id));
     }
 
-    const items = rows.map(({ id, match, freeTimes }) => {
+    const items = rows.flatMap(({ id, match, freeTimes }, index) => {
         const card = found.get(id);
-        return `${card.text},${writeOwn({ distanceKm: origin ? distanceKm(origin, card) : null, match, freeTimes }).slice(1)}`;
+        const own = writeOwn({ distanceKm: origin ? distanceKm(origin, card) : null, match, freeTimes });
+        return [index === 0 ? FIRST_ITEM : NEXT_ITEM, card.bytes, Buffer.from(`,${own.slice(1)}`)];
     });
-    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    return Buffer.concat([PAGE, ...items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
 }

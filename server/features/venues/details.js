@@ -1,7 +1,14 @@
 import { hoursFromWeek } from '@city-plans/rules/hours/schedule.js';
 import { anyObject, array, boolean, extend, instant, string } from '../../http/shapes.js';
 import { toLocalDate } from '../../time/zone.js';
-import { toVenueCard, venueCard } from './card.js';
+import { toVenueCard, VENUE_CARD_COLUMNS, venueCard } from './card.js';
+
+/** The columns that `toVenueDetails` reads. */
+export const VENUE_DETAIL_COLUMNS = [
+    ...VENUE_CARD_COLUMNS,
+    ...['ownerId', 'status', 'description', 'phone', 'website', 'diets', 'wheelchair', 'outdoorSeating', 'currency'],
+    ...['osmId', 'verifiedAt', 'suspendedAt'],
+];
 
 export const venueDetails = extend(venueCard, {
     ownerId: string,
