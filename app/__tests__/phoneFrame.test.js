@@ -97,7 +97,7 @@ test("a form's button clears the home bar, and then the keyboard, with the field
     expect(scroller.instance.scrollTo).toHaveBeenCalledWith({ y: 340 });
 });
 
-test("a sheet puts away the keyboard of the screen beneath, which would cover it", async () => {
+test('a sheet puts away the keyboard of the screen beneath, which would cover it', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await openApp({ tab: 'Explore' });
     await showKeyboard();

@@ -1,14 +1,19 @@
 import { sql } from 'kysely';
-import { compiledOnce } from '../../db/compiledOnce.js';
 import { amongIds, json } from '../../db/sql.js';
 
 const SHOWN = ['id', 'type', 'url', 'thumbUrl', 'blurhash', 'width', 'height'];
 
 export const insertMedia = (db, row) => db.insertInto('media').values(row).returning(SHOWN).executeTakeFirst();
 
-export const selectGallery = compiledOnce((db, { venueId }) =>
-    db.selectFrom('media').select(SHOWN).where('venueId', '=', venueId).orderBy('position'),
-);
+/** SQL for a venue's gallery as one JSON list, which a place's own query can take along. */
+export function galleryJson(venueId) {
+    const item = sql.join(SHOWN.flatMap((field) => [sql.lit(field), sql.ref(field)]));
+    return sql`(select coalesce(json_agg(json_build_object(${item}) order by position), '[]')
+        from media where venue_id = ${venueId})`;
+}
+
+export const selectGallery = async (db, venueId) =>
+    (await sql`select ${galleryJson(venueId)} as items`.execute(db)).rows[0].items;
 
 export async function saveGallery(db, venueId, items) {
     const ids = items.map((item) => item.id);

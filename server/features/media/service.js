@@ -32,7 +32,9 @@ function removeFilesOf(ctx, deleted) {
 }
 
 /** A venue's photos and videos in the owner's order. */
-export const galleryOf = ({ db }, venueId) => queries.selectGallery(db, { venueId });
+export const galleryOf = ({ db }, venueId) => queries.selectGallery(db, venueId);
+
+export { galleryJson } from './queries.js';
 
 /** Saves the list that `change` makes of the gallery. Its first photo is the venue's cover. */
 const changeGallery = (outer, venueId, change) =>

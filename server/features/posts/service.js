@@ -78,7 +78,9 @@ async function postsOfVenue(ctx, venueId) {
 
 export const placePart = {
     shape: { offers: array(postCard), events: array(postCard) },
-    read: (ctx, venue) => (venue.ownerId ? postsOfVenue(ctx, venue.id) : { offers: [], events: [] }),
+    column: (venueId, now) =>
+        sql`exists (select from posts where venue_id = ${venueId} and ${postIsLive(now)})`.as('hasPosts'),
+    read: (ctx, venue) => (venue.ownerId && venue.hasPosts ? postsOfVenue(ctx, venue.id) : { offers: [], events: [] }),
 };
 
 /** The owner's list: `live` posts soonest first; `draft`, `ended` or all of them newest first. */
