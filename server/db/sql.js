@@ -31,6 +31,11 @@ export const columnName = (field) => field.replace(/[A-Z]/g, (capital) => `_${ca
 /** A jsonb parameter. The driver would send a bare array as a PostgreSQL array. */
 export const json = (value) => sql`${value == null ? null : JSON.stringify(value)}::jsonb`;
 
+/** The rows of a subquery, in its order, as one JSON list of objects with these `fields`. */
+export const jsonList = (query, fields) => sql`(
+    select coalesce(json_agg(json_build_object(${sql.join(fields.flatMap((field) => [sql.lit(field), sql.ref(field)]))})), '[]')
+    from ${query} listed)`;
+
 /** `column = any(ids)`: unlike `in`, one prepared statement serves every length, and an empty list is fine. */
 export const amongIds = (column, ids) => sql`${sql.ref(column)} = any(${ids}::uuid[])`;
 

@@ -1,18 +1,21 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@city-plans/rules/constants.js';
-import { CompiledQuery } from 'kysely';
 import { later } from '../../clock.js';
+import { batched } from '../../db/batched.js';
 import { closeSockets } from '../realtime/service.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
 const RENEW_WHEN_LEFT_MS = 83 * DAY_MS;
 
-// Written out, because this runs before every signed-in request.
-const FIND_SESSION = `
-    select users.id, display_name, handle, avatar_url, city, is_private, is_operator,
-        sessions.id as session_id, expires_at < $3 as renew
-    from sessions join users on users.id = user_id
-    where token_hash = $1 and expires_at > $2 and suspended_at is null`;
+const lookUp = batched({ tokenHash: 'bytea' }, (db, { tokenHash }) =>
+    db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .select(['users.id', 'displayName', 'handle', 'avatarUrl', 'city', 'isPrivate', 'isOperator'])
+        .select(['sessions.id as sessionId', 'expiresAt as sessionExpiresAt'])
+        .where('tokenHash', '=', tokenHash)
+        .where('suspendedAt', 'is', null),
+);
 
 export const hashOf = (token) => createHash('sha256').update(token).digest();
 
@@ -30,13 +33,13 @@ export async function startSession({ db, now }, userId) {
 
 /** The person that a token signs in, or null. A session that is in use does not expire. */
 export async function findSession({ db, now }, token) {
-    const parameters = [hashOf(token), now, later(now, RENEW_WHEN_LEFT_MS)];
-    const [user] = (await db.executeQuery(CompiledQuery.raw(FIND_SESSION, parameters))).rows;
-    if (user?.renew) {
+    const user = await lookUp(db, { tokenHash: hashOf(token) });
+    if (!user || user.sessionExpiresAt <= now) return null;
+    if (user.sessionExpiresAt < later(now, RENEW_WHEN_LEFT_MS)) {
         const expiresAt = later(now, LIFETIME_MS);
         await db.updateTable('sessions').set({ expiresAt }).where('id', '=', user.sessionId).execute();
     }
-    return user ?? null;
+    return user;
 }
 
 export async function endSession(ctx, user) {

@@ -1,19 +1,17 @@
 import { sql } from 'kysely';
-import { amongIds, json } from '../../db/sql.js';
+import { amongIds, json, jsonList } from '../../db/sql.js';
 
 const SHOWN = ['id', 'type', 'url', 'thumbUrl', 'blurhash', 'width', 'height'];
 
 export const insertMedia = (db, row) => db.insertInto('media').values(row).returning(SHOWN).executeTakeFirst();
 
-/** SQL for a venue's gallery as one JSON list, which a place's own query can take along. */
-export function galleryJson(venueId) {
-    const item = sql.join(SHOWN.flatMap((field) => [sql.lit(field), sql.ref(field)]));
-    return sql`(select coalesce(json_agg(json_build_object(${item}) order by position), '[]')
-        from media where venue_id = ${venueId})`;
-}
+const gallery = (db, venueId) =>
+    db.selectFrom('media').select(SHOWN).where('venueId', '=', venueId).orderBy('position');
 
-export const selectGallery = async (db, venueId) =>
-    (await sql`select ${galleryJson(venueId)} as items`.execute(db)).rows[0].items;
+/** SQL for a venue's gallery as one JSON list, which a place's own query can take along. */
+export const galleryJson = (db, venueId) => jsonList(gallery(db, venueId), SHOWN);
+
+export const selectGallery = (db, venueId) => gallery(db, venueId).execute();
 
 export async function saveGallery(db, venueId, items) {
     const ids = items.map((item) => item.id);

@@ -1,7 +1,6 @@
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { sql } from 'kysely';
-import { compiledOnce } from '../../db/compiledOnce.js';
-import { json } from '../../db/sql.js';
+import { json, jsonList } from '../../db/sql.js';
 
 const PREVIEW_ITEMS = 3;
 
@@ -89,7 +88,7 @@ export async function selectTotals(db, venueId) {
     return rows[0];
 }
 
-export const selectFirstItems = compiledOnce((db, { venueId }) =>
+const firstItems = (db, venueId) =>
     db
         .selectFrom('menuItems')
         .innerJoin('menuSections', 'menuSections.id', 'menuItems.sectionId')
@@ -102,5 +101,8 @@ export const selectFirstItems = compiledOnce((db, { venueId }) =>
         .orderBy('menus.position')
         .orderBy('menuSections.position')
         .orderBy('menuItems.position')
-        .limit(PREVIEW_ITEMS),
-);
+        .limit(PREVIEW_ITEMS);
+
+/** SQL for a venue's first few items as a JSON list. Each says how many there are in all. */
+export const firstItemsJson = (db, venueId) =>
+    jsonList(firstItems(db, venueId), [...ITEM_COLUMNS, 'currency', 'total']);

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { wholeList } from '../../db/paging.js';
 import { string } from '../../http/shapes.js';
-import { selectFirstItems, selectOfVenue } from './queries.js';
+import { firstItemsJson, selectOfVenue } from './queries.js';
 import { menuPreview } from './shapes.js';
 
 function childrenBy(rows, parentKey) {
@@ -25,9 +26,8 @@ export async function menusOf({ db }, venue) {
 /** On the place's screen: the first few items that can be ordered. */
 export const placePart = {
     shape: { menu: menuPreview, menuUrl: string },
-    async read({ db }, venue) {
-        // Only an owner writes menus, and most imported places have none.
-        const items = venue.ownerId ? await selectFirstItems(db, { venueId: venue.id }) : [];
-        return { menu: { itemCount: items[0]?.total ?? 0, items }, menuUrl: venue.menuUrl };
-    },
+    // Only an owner writes menus, and most imported places have none.
+    column: (db, { id }) =>
+        sql`case when owner_id is null then '[]' else ${firstItemsJson(db, id)} end`.as('firstItems'),
+    read: (_ctx, { firstItems: items, menuUrl }) => ({ menu: { itemCount: items[0]?.total ?? 0, items }, menuUrl }),
 };

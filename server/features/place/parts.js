@@ -6,12 +6,12 @@ import { placePart as reviews } from '../reviews/service.js';
 
 const gallery = {
     shape: { media: array(media), mediaIds: array(string) },
-    column: (venueId) => galleryJson(venueId).as('media'),
+    column: (db, { id }) => galleryJson(db, id).as('media'),
     read: (_ctx, venue) => ({ mediaIds: venue.media.map(({ id }) => id) }),
 };
 
 /**
  * What other features add to a place's page. Each is `{shape, read(ctx, venue, viewer)}` over the same fields, and may
- * add a `column(venueId, now)` to the venue's row, where that spares it a query.
+ * add a `column(db, {id, now})` to the venue's row, where that spares it a query.
  */
 export const PARTS = [gallery, menus, reviews, posts];

@@ -78,7 +78,7 @@ async function postsOfVenue(ctx, venueId) {
 
 export const placePart = {
     shape: { offers: array(postCard), events: array(postCard) },
-    column: (venueId, now) =>
+    column: (_db, { id: venueId, now }) =>
         sql`exists (select from posts where venue_id = ${venueId} and ${postIsLive(now)})`.as('hasPosts'),
     read: (ctx, venue) => (venue.ownerId && venue.hasPosts ? postsOfVenue(ctx, venue.id) : { offers: [], events: [] }),
 };

@@ -25,8 +25,6 @@ const ownFields = {
 };
 const [writeShared, writeOwn] = [sharedFields, ownFields].map((fields) => compileSerializer(object(fields)));
 
-const [PAGE, FIRST_ITEM, NEXT_ITEM] = ['{"items":[', '{', ',{'].map((text) => Buffer.from(text));
-
 export const foundPlaces = page(extend(venueCard, ownFields));
 
 // One for each database that this process has open.
@@ -51,29 +49,34 @@ function writeCard(venue, now) {
     const quarterEnds = now - (now % QUARTER_MS) + QUARTER_MS;
     const until = Math.min(quarterEnds, Date.parse(card.openState.phases[0]?.endsAt) || Infinity);
     // Not a Buffer, which would keep the whole of the pool that it was cut from.
-    const bytes = new TextEncoder().encode(writeShared(card).slice(1, -1));
+    const bytes = new TextEncoder().encode(writeShared(card).slice(0, -1));
     return { bytes, lat: venue.lat, lng: venue.lng, version: venue.version, from: +now, until };
+}
+
+/** The card of each of `rows`, in their order. */
+async function cardsOf(ctx, rows) {
+    const [kept, nowMs] = [cacheFor(ctx), ctx.now.getTime()];
+    const cards = rows.map(({ id, version }) => {
+        const card = kept.get(id);
+        return card?.version === version && card.from <= nowMs && nowMs < card.until ? card : null;
+    });
+    const ids = rows.filter((_, at) => !cards[at]).map(({ id }) => id);
+    for (const venue of ids.length > 0 ? await selectCards(ctx.db, { ids }) : []) {
+        const card = writeCard(venue, ctx.now);
+        kept.set(venue.id, card);
+        cards[rows.findIndex(({ id }) => id === venue.id)] = card;
+    }
+    return cards;
 }
 
 /** A `foundPlaces` page as the bytes of its JSON, from rows of `{id, version, match, freeTimes}`. */
 export async function writePage(ctx, rows, origin, nextCursor) {
-    const { db, now } = ctx;
-    const cards = cacheFor(ctx);
-    const found = new Map();
-    for (const { id, version } of rows) {
-        const card = cards.get(id);
-        if (card?.version === version && card.from <= now && now < card.until) found.set(id, card);
-    }
-    const ids = rows.map(({ id }) => id).filter((id) => !found.has(id));
-    for (const venue of ids.length > 0 ? await selectCards(db, { ids }) : []) {
-        found.set(venue.id, writeCard(venue, now));
-        cards.set(venue.id, found.get(venue.id));
-    }
-
-    const items = rows.flatMap(({ id, match, freeTimes }, index) => {
-        const card = found.get(id);
+    const pieces = [Buffer.from('{"items":[')];
+    for (const [at, card] of (await cardsOf(ctx, rows)).entries()) {
+        const { match, freeTimes } = rows[at];
         const own = writeOwn({ distanceKm: origin ? distanceKm(origin, card) : null, match, freeTimes });
-        return [index === 0 ? FIRST_ITEM : NEXT_ITEM, card.bytes, Buffer.from(`,${own.slice(1)}`)];
-    });
-    return Buffer.concat([PAGE, ...items, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+        pieces.push(card.bytes, Buffer.from(`,${own.slice(1)}${at < rows.length - 1 ? ',' : ''}`));
+    }
+    pieces.push(Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`));
+    return Buffer.concat(pieces);
 }
