@@ -64,6 +64,23 @@ test('a new venue that is edited after its answer was lost is made once', async 
     );
 });
 
+test('a menu item that is saved again after its answer was lost is added once', async () => {
+    const owner = await world.server.signUp('Olga');
+    const venue = await world.server.openVenue(owner);
+    const [menu] = (await owner.post(`/venues/${venue.id}/menus`, { name: 'Food' })).items;
+    const page = await world.open({ as: owner, path: `/app/business/${venue.id}/menus/${menu.id}/item` });
+    await fill(page, { Name: 'Tortilla' });
+    await submitInVain(page, 'Save item', `/menu-sections/${menu.sections[0].id}/items`, { arrives: true });
+    await press(page, 'Save item');
+    await button(page, 'Save item').waitFor({ state: 'detached' });
+    await see(page, 'Tortilla');
+    const [{ sections }] = (await owner.get(`/venues/${venue.id}/menus`)).items;
+    assert.deepEqual(
+        sections[0].items.map(({ name }) => name),
+        ['Tortilla'],
+    );
+});
+
 test('the inbox says why no request can come: no hours, or no signal', async () => {
     const { page } = await openAsOwner(() => '/app/business', { hours: null });
     await press(page, /^Guests can't reserve yet/, /^Monday/, 'Done', 'Save hours');

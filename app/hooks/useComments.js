@@ -1,6 +1,6 @@
-import { useRef } from 'react';
-import { http, newIdempotencyKey } from '../services/http';
+import { http } from '../services/http';
 import { usePagedQuery, useWrite } from './useApi';
+import { useRetriedPost } from './useRetriedPost';
 
 const keyOf = (venueId) => ['comments', venueId];
 
@@ -8,14 +8,8 @@ export const useComments = (venueId) =>
     usePagedQuery(keyOf(venueId), `/venues/${venueId}/comments`, { query: { limit: 10 } });
 
 export function usePostComment(venueId) {
-    // Sending the same words again after a timeout must not post them twice.
-    const attempt = useRef(null);
-    async function post(text) {
-        if (attempt.current?.text !== text) attempt.current = { text, idempotencyKey: newIdempotencyKey() };
-        await http.post('/comments', { venueId, text }, { idempotencyKey: attempt.current.idempotencyKey });
-        attempt.current = null;
-    }
-    return useWrite(post, { invalidates: [keyOf(venueId)], quiet: true });
+    const post = useRetriedPost();
+    return useWrite((text) => post('/comments', { venueId, text }), { invalidates: [keyOf(venueId)], quiet: true });
 }
 
 export const useHideComment = ({ id, venueId }) =>

@@ -3,6 +3,7 @@ import { http } from '../services/http';
 import { queryClient } from '../services/queryClient';
 import { formFile } from '../services/uploads';
 import { useApiQuery, useWrite } from './useApi';
+import { useRetriedPost } from './useRetriedPost';
 
 export const useMenus = (venueId) => useApiQuery(['menus', venueId], `/venues/${venueId}/menus`);
 
@@ -17,16 +18,16 @@ function useMenuWrite(venueId, send, options) {
 }
 
 const REQUESTS = {
-    addMenu: ({ id, ...body }) => http.post(`/venues/${id}/menus`, body),
+    addMenu: ({ id, ...body }, post) => post(`/venues/${id}/menus`, body),
     orderMenus: ({ id, ...body }) => http.put(`/venues/${id}/menus/order`, body),
     setMenuUrl: ({ id, ...body }) => http.put(`/venues/${id}/menu-url`, body),
     renameMenu: ({ id, ...body }) => http.patch(`/menus/${id}`, body),
     deleteMenu: ({ id }) => http.delete(`/menus/${id}`),
-    addSection: ({ id, ...body }) => http.post(`/menus/${id}/sections`, body),
+    addSection: ({ id, ...body }, post) => post(`/menus/${id}/sections`, body),
     orderSections: ({ id, ...body }) => http.put(`/menus/${id}/order`, body),
     renameSection: ({ id, ...body }) => http.patch(`/menu-sections/${id}`, body),
     deleteSection: ({ id }) => http.delete(`/menu-sections/${id}`),
-    addItem: ({ id, ...body }) => http.post(`/menu-sections/${id}/items`, body),
+    addItem: ({ id, ...body }, post) => post(`/menu-sections/${id}/items`, body),
     orderItems: ({ id, ...body }) => http.put(`/menu-sections/${id}/order`, body),
     editItem: ({ id, ...body }) => http.put(`/menu-items/${id}`, body),
     markSoldOut: ({ id, ...body }) => http.put(`/menu-items/${id}/sold-out`, body),
@@ -38,7 +39,8 @@ const REQUESTS = {
  * `change` shows its own failure; `save` rejects with it, for a form to show.
  */
 export function useMenuEditing(venueId) {
-    const send = ([name, input]) => REQUESTS[name](input);
+    const post = useRetriedPost();
+    const send = ([name, input]) => REQUESTS[name](input, post);
     const direct = useMenuWrite(venueId, send);
     const fromForm = useMenuWrite(venueId, send, { quiet: true });
     return {

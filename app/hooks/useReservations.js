@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useSession } from '../context/SessionContext';
-import { http, newIdempotencyKey } from '../services/http';
+import { http } from '../services/http';
 import { queryClient } from '../services/queryClient';
 import { useApiQuery, usePagedQuery, useWrite } from './useApi';
+import { useRetriedPost } from './useRetriedPost';
 
 const STALE_AFTER_WRITE = [['reservations'], ['slots']];
 const STORED = { persist: true };
@@ -48,15 +48,9 @@ export function useReservationWrite(send, options) {
     });
 }
 
-/** Posts a new booking for a form. The same details keep their Idempotency-Key, so a retry cannot book twice. */
 export function useNewReservation(path) {
-    const last = useRef(null);
-    function send(body) {
-        const details = JSON.stringify(body);
-        if (last.current?.details !== details) last.current = { details, key: newIdempotencyKey() };
-        return http.post(path, body, { idempotencyKey: last.current.key });
-    }
-    return useReservationWrite(send, { quiet: true });
+    const post = useRetriedPost();
+    return useReservationWrite((body) => post(path, body), { quiet: true });
 }
 
 export const useChangeReservation = (id) =>

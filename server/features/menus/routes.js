@@ -18,6 +18,7 @@ const change = (method, url, summary, useCase, body) => ({
     summary,
     access: ownerOf(TABLES[url.split('/')[1]], 'params.id'),
     body,
+    idempotent: method === 'POST',
     returns: menuList,
     handler: (ctx, input) => useCase(ctx, input.record, input.body, input.user),
 });
