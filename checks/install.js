@@ -22,7 +22,7 @@ const run = (cwd, command, ...args) =>
 async function assertWebAppIsServed(server) {
     const page = await server.guest.get('/');
     const script = await server.guest.get(/<script src="([^"]+)"/.exec(page)[1]);
-    const files = [...script.matchAll(/"(\/assets\/[^"]+\.ttf)"/g)].map(([, url]) => url);
+    const files = [...script.matchAll(/"(\/assets\/[^"]+\.woff2)"/g)].map(([, url]) => url);
     assert.ok(files.length > 0);
     for (const url of [...files, '/zxing_reader.wasm']) await server.guest.get(url);
 }
