@@ -40,7 +40,9 @@ export function createPool(options) {
     return pool;
 }
 
-// Compiling a query to machine code takes longer than any of ours runs.
-export const SESSION_SETTINGS = ['-c', 'timezone=UTC', '-c', 'jit=off', '-c', 'random_page_cost=1.1'];
+// Compiling a query to machine code, or starting workers to share it, takes longer than any of ours runs.
+const SETTINGS = ['timezone=UTC', 'jit=off', 'max_parallel_workers_per_gather=0', 'random_page_cost=1.1'];
+
+export const SESSION_SETTINGS = SETTINGS.flatMap((setting) => ['-c', setting]);
 
 export const EVENT_CHANNEL = 'city_plans';

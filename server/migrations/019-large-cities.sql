@@ -13,12 +13,13 @@ alter table venues add dish_words tsvector not null default '';
 update venues set dish_words = dish_words_of(id) where id in (select venue_id from menu_items);
 create index venues_by_dish on venues using gin (dish_words) with (gin_pending_list_limit = 256);
 
--- The words of one dish. A list for each word is far less to read than one for each three letters. The cut keeps a
--- word within the 2,046 bytes that the type allows.
-create function words_of(folded text) returns tsvector language sql immutable parallel safe
-return array_to_tsvector(array_remove(string_to_array(left(folded, 500), ' '), ''));
+-- How the words of one dish start, in up to six letters. An index can skip through the lists of whole keys together,
+-- but it reads all of a list that it finds by a prefix. The cost keeps the planner on the index.
+create function word_starts(folded text) returns text[] language sql immutable parallel safe cost 5000
+return array(select distinct left(word, cut) from string_to_table(folded, ' ') word, generate_series(1, 6) cut);
 drop index menu_items_by_words;
-create index menu_items_by_words on menu_items using gin (words_of(search_text)) with (gin_pending_list_limit = 256);
+create index menu_items_by_words on menu_items using gin (word_starts(search_text)) with (gin_pending_list_limit = 256);
+alter index menu_items_by_words alter column 1 set statistics 0;
 
 -- The index of words has the names in it too, so it offers every "La …" for a cuisine that starts with "la".
 create index venues_by_cuisine on venues using gin ((' ' || search_cuisines) gin_trgm_ops)

@@ -9,9 +9,10 @@ const MAX_WORDS = 12;
 const INDEXED_WORDS = 3;
 const MIN_TYPO_NAME = 3;
 const MIN_TYPO_WORD = 4;
-// As in typo_keys and dish_words_of, in the migrations.
+// As in typo_keys, dish_words_of and word_starts, in the migrations.
 const TYPO_STEM = 5;
 const DISH_STEM = 12;
+const DISH_KEY = 6;
 const KIND_OF_PLACE = /^(restaurants?|food|cuisine|places?)$/;
 // Half of all dishes have one of these, so an index only loses time on them.
 const JOINING_WORD = /^([a-z]{1,2}|with|and|the|con|del|amb|mit|und)$/;
@@ -32,6 +33,8 @@ export const wordsOf = (text) =>
  */
 const shown = (text, type = 'text') => sql`${text}::${sql.raw(type)}`;
 const hidden = (text, type = 'text') => unseen(text, type);
+
+const stemsOf = (words, length) => words.map((word) => [...word].slice(0, length).join(''));
 
 const wordStarts = (words) => words.map((word) => `% ${word}%`);
 
@@ -101,13 +104,13 @@ function ownRows(table, title, test) {
 function dishMatcher(words) {
     const isDish = sql`' ' || menu_items.search_text like all(${wordStarts(words)}::text[])`;
     const { exist, text } = ownRows(sql`menu_items`, sql`menu_items.name`, isDish);
-    const stems = words.map((word) => [...word].slice(0, DISH_STEM).join(''));
-    const startOf = (texts) => texts.map((start) => `'${start}':*`).join(' & ');
+    const stems = stemsOf(words, DISH_STEM);
+    const prefixes = stems.map((stem) => `'${stem}':*`).join(' & ');
     // Several words have to be those of one dish.
     const isSettled = words.length === 1 && stems[0] === words[0];
-    const where = allOf([sql`venues.dish_words @@ ${shown(startOf(stems), 'tsquery')}`, !isSettled && exist]);
-    const telling = tellingOf(words, JOINING_WORD);
-    const lookUp = sql`words_of(search_text) @@ ${hidden(startOf(telling), 'tsquery')}`;
+    const where = allOf([sql`venues.dish_words @@ ${shown(prefixes, 'tsquery')}`, !isSettled && exist]);
+    const keys = stemsOf(tellingOf(words, JOINING_WORD), DISH_KEY);
+    const lookUp = sql`word_starts(search_text) @> ${hidden(keys, 'text[]')}`;
     const hits = sql`select venue_id as id from menu_items where ${lookUp} and ${isDish}`;
     return { kind: 'dish', where, indexed: where, hits, text };
 }
@@ -145,7 +148,7 @@ function typoMatchers(letters, words) {
         return sql`case when ${NAME} like any(${[`% ${head}%`, `%${tail}%`]}::text[])
             then ${NAME} like any(${typoPatterns(word).map((pattern) => `% ${pattern}${end}`)}::text[]) else false end`;
     });
-    const stems = long.map((word) => [...word].slice(0, TYPO_STEM).join(''));
+    const stems = stemsOf(long, TYPO_STEM);
     return [
         // Joining '' keeps the planner from trying each pattern on the trigram index.
         lengthOf(letters) >= MIN_TYPO_NAME &&

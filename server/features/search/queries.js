@@ -4,7 +4,7 @@ import { rowsOf } from '../../db/sql.js';
 import { VERSION } from './cardTexts.js';
 import { allOf } from './filters.js';
 
-const LONGEST_WALK = 1000;
+const LONGEST_WALK = 2000;
 
 function whyMatched(matchers) {
     const reasons = matchers.map(
@@ -58,7 +58,7 @@ export async function selectStage(db, stage, page) {
 
 /**
  * Up to `most` `{number, id}` for the matchers from `first` on, in their order; later ones do not run once it has
- * enough. Each is materialized so that it is planned without regard to the limit, and never run in parallel.
+ * enough. Each is materialized so that it is planned without regard to the limit.
  */
 export function selectHits(db, matchers, first, most) {
     const wanted = matchers.map(({ hits }, number) => ({ hits, number, name: sql.raw(`hits_${number}`) })).slice(first);
