@@ -1,3 +1,5 @@
+import { merged } from './merged.js';
+
 export const systemClock = { now: () => new Date() };
 
 /** A clock for tests and seeding. It stands still between moves unless `running`. */
@@ -19,4 +21,4 @@ export function movableClock(start, { running = false } = {}) {
 export const later = (instant, milliseconds) => new Date(instant.getTime() + milliseconds);
 
 /** The context of one operation: the app's services, and the time read once. */
-export const beginOperation = (services) => ({ ...services, now: services.clock.now() });
+export const beginOperation = (services) => merged(services, { now: services.clock.now() });

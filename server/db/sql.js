@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { merged } from '../merged.js';
 import { EVENT_CHANNEL } from './pool.js';
 
 const DEADLOCK = '40P01';
@@ -12,7 +13,7 @@ export async function inTransaction(ctx, work) {
     if (ctx.db.isTransaction) return work(ctx);
     for (let attempt = 1; ; attempt++) {
         try {
-            return await ctx.db.transaction().execute((db) => work({ ...ctx, db }));
+            return await ctx.db.transaction().execute((db) => work(merged(ctx, { db })));
         } catch (error) {
             if (error.code !== DEADLOCK || attempt === TRIES) throw error;
         }

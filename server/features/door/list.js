@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@city-plans/rules/constants.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
 import { wholeList } from '../../db/paging.js';
+import { merged } from '../../merged.js';
 import { toLocal } from '../../time/zone.js';
 import { timeAt, TOKEN_HASH } from './scanning.js';
 
@@ -51,7 +52,7 @@ export async function readDoorList({ db, now }, post, venue) {
         offsets: offsetsFrom(now, venue.zone),
         sold: seats(rows.filter((row) => row.status !== 'refunded')),
         inside: seats(rows.filter((row) => row.isInside)),
-        tickets: rows.map((row) => ({ ...row, usedTime: timeAt(venue, row.scannedAt) ?? undefined })),
+        tickets: rows.map((row) => merged(row, { usedTime: timeAt(venue, row.scannedAt) ?? undefined })),
         conflicts: await findConflicts(db, post, venue),
     };
 }

@@ -1,6 +1,7 @@
 import { CATEGORIES, DAY_MS } from '@city-plans/rules/constants.js';
 import { later } from '../../clock.js';
 import { amongIds, rowsOf } from '../../db/sql.js';
+import { merged } from '../../merged.js';
 import { friendsGoing } from '../plans/service.js';
 import { selectPostCards, toPostCard } from '../posts/card.js';
 import { locate } from '../search/nearness.js';
@@ -39,7 +40,7 @@ async function placeCards({ db, now }, ids, origin) {
 async function postCards(ctx, ids, origin) {
     if (ids.length === 0) return [];
     const rows = await selectPostCards(ctx).where(amongIds('posts.id', ids)).execute();
-    return rows.map((row) => ({ ...toPostCard(row, ctx.now, origin), name: row.title, category: row.category }));
+    return rows.map((row) => merged(toPostCard(row, ctx.now, origin), { name: row.title, category: row.category }));
 }
 
 async function cardsById(ctx, ranked, origin) {
@@ -64,14 +65,13 @@ export async function readFeed(ctx, viewer, query) {
     const items = ranked.map((row) => {
         const { count: friendCount = 0, friends = [] } = going.get(row.id) ?? {};
         const affinity = state.affinities?.[CATEGORIES.indexOf(row.category)];
-        return {
-            ...cards.get(row.id),
+        return merged(cards.get(row.id), {
             kind: row.kind,
             score: row.score,
             reason: reasonFor(row, { friendCount, affinity, city, isLocated: query.lat !== undefined, now: ctx.now }),
             friendsGoing: friends,
             friendsGoingCount: friendCount,
-        };
+        });
     });
     return { items, nextCursor: rows.length > query.limit ? nextFeedCursor(state, ranked) : null };
 }

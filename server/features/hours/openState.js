@@ -1,6 +1,7 @@
 import { phasesFrom } from '@city-plans/rules/hours/phases.js';
 import { addDays } from '@city-plans/rules/hours/wallClock.js';
 import { LRUCache } from 'lru-cache';
+import { merged } from '../../merged.js';
 import { QUARTER_MS, toLocal, whenClockReaches } from '../../time/zone.js';
 
 // Today and tomorrow: a cached label stays true for at least 24 hours, then stops claiming anything.
@@ -50,10 +51,9 @@ function workOut(schedule, zone, nowMs) {
     const local = toLocal(nowMs, zone);
     const instantOf = (wall) => wall && whenClockReaches(wall, zone, nowMs).toISOString();
 
-    const phases = phasesFrom(schedule, local, DAYS_COVERED).map((phase) => ({
-        ...phase,
-        endsAt: instantOf(phase.endsLocal),
-    }));
+    const phases = phasesFrom(schedule, local, DAYS_COVERED).map((phase) =>
+        merged(phase, { endsAt: instantOf(phase.endsLocal) }),
+    );
     const days = Array.from({ length: DAYS_COVERED }, (_, index) => {
         const date = addDays(local.slice(0, 10), index);
         return { date, endsAt: instantOf(`${addDays(date, 1)}T00:00`) };

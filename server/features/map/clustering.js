@@ -1,4 +1,5 @@
 import { toRadians } from '@city-plans/rules/geo.js';
+import { merged } from '../../merged.js';
 
 const FINEST_CELLS_A_DEGREE = 2 ** 17;
 // Markers nearer than this share of a cell would overlap on the screen.
@@ -94,16 +95,17 @@ function clusterOnGrid(groups, box, grid) {
         }
         clusters.push(cell);
     }
-    return clusters.map((cluster) => ({
-        ...centreOf(cluster),
-        count: cluster.count,
-        bbox: [
-            Math.max(-180, cluster.west / perLng),
-            Math.max(-90, cluster.south / perLat),
-            Math.min(180, cluster.east / perLng),
-            Math.min(90, cluster.north / perLat),
-        ].join(),
-    }));
+    return clusters.map((cluster) =>
+        merged(centreOf(cluster), {
+            count: cluster.count,
+            bbox: [
+                Math.max(-180, cluster.west / perLng),
+                Math.max(-90, cluster.south / perLat),
+                Math.min(180, cluster.east / perLng),
+                Math.min(90, cluster.north / perLat),
+            ].join(),
+        }),
+    );
 }
 
 const joined = (a, b) => ({

@@ -1,6 +1,7 @@
 import { CITIES, nearestCity } from '@city-plans/rules/cities/index.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { parseBbox } from '@city-plans/rules/search/schemas.js';
+import { merged } from '../../merged.js';
 import { areasOf } from '../cities/service.js';
 import { isOpenAsAsked, venueFilters } from '../search/filters.js';
 import { clusterPositions } from './clustering.js';
@@ -22,7 +23,7 @@ export async function markersIn(ctx, { bbox, limit, ...filters }) {
     const venues = found.filter((venue) => isOpenAsAsked(venue, filters, ctx.now));
     const pinAt = ({ lat, lng }) => venues.filter((venue) => venue.lat === lat && venue.lng === lng).slice(0, 1);
     const items = markers.flatMap((marker) =>
-        marker.count > 1 ? marker : pinAt(marker).map((venue) => ({ ...venue, count: 1 })),
+        marker.count > 1 ? marker : pinAt(marker).map((venue) => merged(venue, { count: 1 })),
     );
     return { items, total: items.reduce((sum, item) => sum + item.count, 0) };
 }

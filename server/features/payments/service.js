@@ -4,6 +4,7 @@ import { later } from '../../clock.js';
 import { compiledOnce } from '../../db/compiledOnce.js';
 import { conflict } from '../../errors.js';
 import { withDeadline } from '../../jobs/deadline.js';
+import { merged } from '../../merged.js';
 
 /*
  * Our record of each attempt to charge, and the only caller of the payment adapter. It knows nothing of seats.
@@ -38,7 +39,7 @@ const insertAttempt = compiledOnce((db, { ticketId, amountMinor, currency, idemp
 export async function beginAttempt({ db, now }, ticket, idempotencyKey = null) {
     const attempt = { ticketId: ticket.id, amountMinor: ticket.totalMinor, currency: ticket.currency, idempotencyKey };
     for (;;) {
-        const [started] = await insertAttempt(db, { ...attempt, now });
+        const [started] = await insertAttempt(db, merged(attempt, { now }));
         const found = started ?? (await resumeAttempt({ db, now }, ticket.id, idempotencyKey));
         // Neither, when the attempt that was in the way has just been settled.
         if (found) return found;

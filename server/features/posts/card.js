@@ -1,6 +1,7 @@
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { sql } from 'kysely';
 import { boolean, extend, instant, integer, media, number, object, string } from '../../http/shapes.js';
+import { merged } from '../../merged.js';
 import { toLocal, toLocalDate } from '../../time/zone.js';
 import { seatsLeft } from '../tickets/stock.js';
 
@@ -60,7 +61,8 @@ export function toPostSummary(row, now) {
     const { category, city, area, address, lat, lng } = row;
     const isOver = row.postStatus === 'published' && endsAt !== null && endsAt <= now;
     return {
-        ...{ id: row.postId, kind, title, cancelledAt, startsAt, endsAt, endIsAssumed, venueId },
+        id: row.postId,
+        ...{ kind, title, cancelledAt, startsAt, endsAt, endIsAssumed, venueId },
         status: isOver ? 'ended' : row.postStatus,
         cover: row.postCover ?? row.venueCover,
         startsLocal: startsAt && toLocal(startsAt, zone),
@@ -70,15 +72,15 @@ export function toPostSummary(row, now) {
 }
 
 /** A post as lists show it. Price and `remaining` are null when it has no tickets. `origin` is where the viewer is. */
-export const toPostCard = (row, now, origin) => ({
-    ...toPostSummary(row, now),
-    venueToday: toLocalDate(now, row.zone),
-    priceFromMinor: row.ticketOffer?.priceMinor ?? null,
-    currency: row.ticketOffer?.currency ?? null,
-    remaining: row.ticketOffer?.remaining ?? null,
-    soldOut: row.ticketOffer?.remaining === 0,
-    distanceKm: origin ? distanceKm(origin, row) : null,
-});
+export const toPostCard = (row, now, origin) =>
+    merged(toPostSummary(row, now), {
+        venueToday: toLocalDate(now, row.zone),
+        priceFromMinor: row.ticketOffer?.priceMinor ?? null,
+        currency: row.ticketOffer?.currency ?? null,
+        remaining: row.ticketOffer?.remaining ?? null,
+        soldOut: row.ticketOffer?.remaining === 0,
+        distanceKm: origin ? distanceKm(origin, row) : null,
+    });
 
 /** The start of a query for cards: add conditions and an order, then map its rows with `toPostCard`. */
 export const selectPostCards = ({ db, now }) =>

@@ -3,6 +3,7 @@ import { addDays, DAY_MINUTES, localAt, minuteOf } from '@city-plans/rules/hours
 import { DAYS_AHEAD, SEARCH_REACH_MINUTES } from '@city-plans/rules/reservations/limits.js';
 import { eveningAt, nearestSlots, slotMinutesOn } from '@city-plans/rules/reservations/slots.js';
 import { findRoom, partyProblem } from '@city-plans/rules/reservations/tables.js';
+import { merged } from '../../merged.js';
 import { toInstant, toLocal, toLocalDate, whenClockReaches } from '../../time/zone.js';
 import { loadFloor, loadFloors } from './queries.js';
 import { cancelUntil } from './view.js';
@@ -90,11 +91,13 @@ export async function listSlots(ctx, venue, user, { date, time, partySize, chang
     const asked = date && time ? eveningAt(venue.schedule, { date, time }) : date;
     const evening = asked ?? (await firstEveningWithRoom(ctx, venue, days.firstDate, party)) ?? days.today;
     const floor = await loadEvenings(ctx, venue, evening, party);
-    const items = slotsOn(venue, evening, now).map((slot) => ({
-        ...slot,
-        available: hasRoom(floor, slot, partySize),
-        cancelUntilLocal: cancelUntil(slot.startsAt) >= now ? toLocal(cancelUntil(slot.startsAt), venue.zone) : null,
-    }));
+    const items = slotsOn(venue, evening, now).map((slot) =>
+        merged(slot, {
+            available: hasRoom(floor, slot, partySize),
+            cancelUntilLocal:
+                cancelUntil(slot.startsAt) >= now ? toLocal(cancelUntil(slot.startsAt), venue.zone) : null,
+        }),
+    );
     const day = { ...frame, date: evening, items, problem: partyProblem(floor, partySize) };
     if (day.problem || items.some((slot) => slot.available)) return day;
 

@@ -3,6 +3,7 @@ import { asOf } from '@city-plans/rules/reservations/status.js';
 import { sql } from 'kysely';
 import { later } from '../../clock.js';
 import { instant, integer, media, number, object, string } from '../../http/shapes.js';
+import { merged } from '../../merged.js';
 import { toLocal } from '../../time/zone.js';
 
 export const reservationShape = object({
@@ -69,14 +70,14 @@ const forVenueOnly = (row) => ({
     table: row.tableId && { id: row.tableId, name: row.tableName },
 });
 
-export const toView = (row, now, viewerId) => ({
-    ...asOf(row, now.getTime()),
-    startsLocal: `${row.date}T${row.time}`,
-    answerDueAt: later(row.requestedAt, ANSWER_WITHIN_MS),
-    cancelUntilAt: cancelUntil(row.startsAt),
-    cancelUntilLocal: toLocal(cancelUntil(row.startsAt), row.zone),
-    ...(row.ownerId === viewerId && forVenueOnly(row)),
-});
+export const toView = (row, now, viewerId) =>
+    merged(asOf(row, now.getTime()), {
+        startsLocal: `${row.date}T${row.time}`,
+        answerDueAt: later(row.requestedAt, ANSWER_WITHIN_MS),
+        cancelUntilAt: cancelUntil(row.startsAt),
+        cancelUntilLocal: toLocal(cancelUntil(row.startsAt), row.zone),
+        ...(row.ownerId === viewerId && forVenueOnly(row)),
+    });
 
 export async function viewReservation(ctx, id, viewer) {
     const row = await selectReservations(ctx).where('reservations.id', '=', id).executeTakeFirstOrThrow();

@@ -1,6 +1,7 @@
 import { isId } from '@city-plans/rules/fields.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { decodeCursor, encodeCursor } from '../../db/paging.js';
+import { merged } from '../../merged.js';
 import { writePage } from './cardTexts.js';
 import { allOf, isOpenAsAsked, venueFilters, walkFilters } from './filters.js';
 import { matchersFor, wordsOf } from './matchers.js';
@@ -31,7 +32,7 @@ async function* candidates({ db, now }, query, centre) {
     const wanted = query.partySize ? Math.min(query.limit * 1.5, 100) : query.limit;
     let size = BATCH_SIZES.find((candidate) => candidate > wanted);
 
-    for await (const stage of stagesFor(db, matchers, { ...query, centre })) {
+    for await (const stage of stagesFor(db, matchers, merged(query, { centre }))) {
         if (stage.number < start[0]) continue;
         let after = query.cursor && stage.number === start[0] ? start.slice(1) : null;
         do {

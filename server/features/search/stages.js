@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { amongIds } from '../../db/sql.js';
+import { merged } from '../../merged.js';
 import { allOf } from './filters.js';
 import { chordFrom } from './nearness.js';
 import { selectHits } from './queries.js';
@@ -21,7 +22,7 @@ const byRating = (stage) => ({
 });
 
 const byDistance = (centre, stage) =>
-    centre ? { ...stage, keys: [chordFrom(centre), WORST_RATED_LAST], lead: (key) => key } : byRating(stage);
+    centre ? merged(stage, { keys: [chordFrom(centre), WORST_RATED_LAST], lead: (key) => key }) : byRating(stage);
 
 function listed(matcher, ids) {
     const where = amongIds('venues.id', ids);

@@ -1,6 +1,7 @@
 import { WEEK_MINUTES } from '@city-plans/rules/hours/wallClock.js';
 import { sql } from 'kysely';
 import { SEARCH_REACH_MINUTES } from '@city-plans/rules/reservations/limits.js';
+import { merged } from '../../merged.js';
 import { freeTimesForVenues } from '../reservations/service.js';
 import { weekMinuteOf } from './filters.js';
 
@@ -16,5 +17,5 @@ export function couldSeat({ date, time }) {
 
 export async function keepThoseWithRoom(ctx, rows, table) {
     const freeTimes = await freeTimesForVenues(ctx, rows, table);
-    return rows.filter(({ id }) => freeTimes.has(id)).map((row) => ({ ...row, freeTimes: freeTimes.get(row.id) }));
+    return rows.filter(({ id }) => freeTimes.has(id)).map((row) => merged(row, { freeTimes: freeTimes.get(row.id) }));
 }

@@ -6,6 +6,7 @@ import { compiledOnce } from '../../db/compiledOnce.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, notFound } from '../../errors.js';
 import { keyReused } from '../../http/idempotency.js';
+import { merged } from '../../merged.js';
 import { paidSalesRefusal } from '../payments/service.js';
 import { POST_SUMMARY_COLUMNS, postIsLive } from '../posts/card.js';
 import { welcomeBuyer } from './news.js';
@@ -93,7 +94,7 @@ function newTicket({ now }, sale, order) {
         priceMinor === 0
             ? { status: 'valid', qrToken: newQrToken() }
             : { status: 'pending_payment', holdExpiresAt: holdEnd(now) };
-    return { ...order, ...state, postId, venueId, currency, totalMinor: priceMinor * order.qty, createdAt: now };
+    return merged(order, state, { postId, venueId, currency, totalMinor: priceMinor * order.qty, createdAt: now });
 }
 
 // One transaction, so that a change that can't be met leaves the old hold standing.
@@ -123,7 +124,7 @@ export const checkOut = (ctx, buyer, { ticketTypeId, qty }, checkoutKey = null) 
         const values = newTicket(ctx, sale, { ticketTypeId, qty, buyerId: buyer.id, checkoutKey });
         const ticket = await (hold ? replaceHold(ctx, hold, values) : addTicket(ctx, values));
         if (ticket?.status === 'valid') await welcomeBuyer(ctx, ticket);
-        return ticket && toTicket({ ...sale, ...ticket }, ctx.now);
+        return ticket && toTicket(merged(sale, ticket), ctx.now);
     });
 
 /** Makes sure, before any charge, that a ticket from `readTicket` is on sale and its seats are held. */

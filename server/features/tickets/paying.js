@@ -3,6 +3,7 @@ import { beginOperation } from '../../clock.js';
 import { compiledOnce } from '../../db/compiledOnce.js';
 import { inTransaction } from '../../db/sql.js';
 import { conflict, Refusal } from '../../errors.js';
+import { merged } from '../../merged.js';
 import * as payments from '../payments/service.js';
 import { postIsLive } from '../posts/card.js';
 import { confirmHold } from './checkout.js';
@@ -85,7 +86,7 @@ export async function pay(ctx, ticket, idempotencyKey) {
         await confirmHold(ctx, ticket);
         const issuedTicket = await chargeFor(ctx, ticket, idempotencyKey);
         const payment = { status: 'approved', url: null, declineReason: null };
-        if (issuedTicket) return toTicket({ ...ticket, ...issuedTicket, payment }, ctx.now);
+        if (issuedTicket) return toTicket(merged(ticket, issuedTicket, { payment }), ctx.now);
         ticket = await readTicket(beginOperation(ctx), ticket.id);
     }
     if (ticket.status === 'refunded') throw conflict('ticket_refunded', 'This order has been refunded in full.');

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiledOnce.js';
 import { notFound } from '../../errors.js';
 import { boolean, instant, integer, object, string } from '../../http/shapes.js';
+import { merged } from '../../merged.js';
 import { toLocal } from '../../time/zone.js';
 import { POST_SUMMARY_COLUMNS, postSummary, toPostSummary } from '../posts/card.js';
 
@@ -52,15 +53,13 @@ export function toTicket(row, now) {
     const isHold = row.status === 'pending_payment';
     const holdSecondsLeft = isHold ? Math.max(0, Math.ceil((row.holdExpiresAt - now) / 1000)) : null;
     const lapsed = holdSecondsLeft === 0 && { status: 'cancelled', reason: 'expired' };
-    return {
-        ...row,
-        ...lapsed,
+    return merged(row, lapsed, {
         holdSecondsLeft,
         scannedLocal: row.scannedAt && toLocal(row.scannedAt, row.zone),
         isUpcoming: row.endsAt > now && row.status !== 'refunded',
         payment: row.payment ?? null,
         post: toPostSummary(row, now),
-    };
+    });
 }
 
 const findTicket = compiledOnce((db, { id }) =>

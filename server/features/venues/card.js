@@ -1,5 +1,6 @@
 import { distanceKm } from '@city-plans/rules/geo.js';
 import { array, boolean, integer, media, number, object, string } from '../../http/shapes.js';
+import { merged } from '../../merged.js';
 import { openStateOf, openStateShape } from '../hours/openState.js';
 
 /** The columns that `toVenueCard` reads. */
@@ -28,10 +29,10 @@ export const venueCard = object({
 });
 
 /** A venue's row as lists show it. `origin` is where the viewer is, if that is known. */
-export const toVenueCard = (venue, now, origin) => ({
-    ...venue,
-    ratingAvg: venue.ratingCount > 0 ? venue.ratingSum / venue.ratingCount : null,
-    distanceKm: origin ? distanceKm(origin, venue) : null,
-    openState: openStateOf(venue.schedule, venue.zone, now),
-    reservable: venue.takesReservations && Boolean(venue.schedule?.week),
-});
+export const toVenueCard = (venue, now, origin) =>
+    merged(venue, {
+        ratingAvg: venue.ratingCount > 0 ? venue.ratingSum / venue.ratingCount : null,
+        distanceKm: origin ? distanceKm(origin, venue) : null,
+        openState: openStateOf(venue.schedule, venue.zone, now),
+        reservable: venue.takesReservations && Boolean(venue.schedule?.week),
+    });

@@ -1,5 +1,6 @@
 import { hoursFromWeek } from '@city-plans/rules/hours/schedule.js';
 import { anyObject, array, boolean, extend, instant, string } from '../../http/shapes.js';
+import { merged } from '../../merged.js';
 import { toLocalDate } from '../../time/zone.js';
 import { toVenueCard, VENUE_CARD_COLUMNS, venueCard } from './card.js';
 
@@ -34,9 +35,9 @@ const exactHours = (week) =>
     week?.every((day) => day?.every((opening) => opening.length === 2)) ? hoursFromWeek(week) : null;
 
 /** A venue's own fields, for its page and its editors. */
-export const toVenueDetails = (venue, now, origin) => ({
-    ...toVenueCard(venue, now, origin),
-    today: toLocalDate(now, venue.zone),
-    hours: exactHours(venue.schedule?.week),
-    isSuspended: venue.suspendedAt !== null,
-});
+export const toVenueDetails = (venue, now, origin) =>
+    merged(toVenueCard(venue, now, origin), {
+        today: toLocalDate(now, venue.zone),
+        hours: exactHours(venue.schedule?.week),
+        isSuspended: venue.suspendedAt !== null,
+    });
