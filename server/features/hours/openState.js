@@ -8,7 +8,8 @@ import { QUARTER_MS, toLocal, whenClockReaches } from '../../time/zone.js';
 const DAYS_COVERED = 2;
 
 // Lists ask about the same timetables again and again, and an answer holds until its first phase or day ends.
-const answers = new LRUCache({ maxSize: 4_000_000, sizeCalculation: (_answer, key) => key.length + 200 });
+// As JSON it takes less than half the memory.
+const answers = new LRUCache({ maxSize: 6_000_000, sizeCalculation: ({ json }, key) => key.length + json.length });
 
 const text = { type: 'string' };
 const textOrNull = { type: ['string', 'null'] };
@@ -38,12 +39,13 @@ export function openStateOf(schedule, zone, now) {
     const nowMs = new Date(now).getTime();
     const key = zone + JSON.stringify(schedule);
     const known = answers.get(key);
-    if (known && known.from <= nowMs && nowMs < known.until) return known.state;
+    if (known && known.from <= nowMs && nowMs < known.until) return JSON.parse(known.json);
 
     const state = workOut(schedule, zone, nowMs);
     const ends = [state.phases[0].endsAt, state.days[0].endsAt].filter(Boolean).map(Date.parse);
     // Across a clock change the same wall clock means different instants, so no answer is kept for long.
-    answers.set(key, { state, from: nowMs, until: Math.min(...ends, nowMs - (nowMs % QUARTER_MS) + QUARTER_MS) });
+    const until = Math.min(...ends, nowMs - (nowMs % QUARTER_MS) + QUARTER_MS);
+    answers.set(key, { json: JSON.stringify(state), from: nowMs, until });
     return state;
 }
 
