@@ -28,7 +28,7 @@ export default function PlaceScreen({ route }) {
     const { fade, scrollProps } = useScrollFade();
     const scroller = useRef(null);
     const voices = useRef(null);
-    useRecordView(id);
+    useRecordView(hasOpened && id);
 
     if (!place) {
         return (
