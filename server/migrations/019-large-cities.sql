@@ -51,3 +51,10 @@ create index posts_newest on posts (published_at) include (ends_at, venue_positi
 
 -- For a list that names no city.
 create index venues_best_rated_anywhere on venues ((-rating_rank), id) where status = 'live';
+
+drop index venues_newest;
+create index venues_newest on venues (city, created_at) include (position, id, category) where status = 'live';
+
+-- Discarding a venue looks for rows that refer to it.
+create index tickets_of_venue on tickets (venue_id);
+create index claims_of_venue on claims (venue_id);

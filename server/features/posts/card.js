@@ -83,5 +83,5 @@ export const toPostCard = (row, now, origin) =>
     });
 
 /** The start of a query for cards: add conditions and an order, then map its rows with `toPostCard`. */
-export const selectPostCards = ({ db, now }) =>
-    db.selectFrom('posts').innerJoin('venues', 'venues.id', 'posts.venueId').select(postCardColumns(now));
+export const selectPostCards = ({ db, now }, posts = 'posts') =>
+    db.selectFrom(posts).innerJoin('venues', 'venues.id', 'posts.venueId').select(postCardColumns(now));

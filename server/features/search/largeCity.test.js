@@ -15,7 +15,7 @@ const madrid = findCity('madrid');
 const venues = [];
 
 // More than a search walks past before it changes its method.
-const COUNT = 1800;
+const COUNT = 2800;
 
 async function fillCity() {
     const spots = fc.sample(fc.noBias(fc.tuple(fc.nat(1e6), fc.nat(1e6))), { seed: 4, numRuns: COUNT });
@@ -86,11 +86,11 @@ test('events are as near as their venue is now', async () => {
     const owner = await server.signUp();
     const at = (north) => ({ lat: madrid.lat + north, lng: madrid.lng });
     const [near, far] = [await server.openVenue(owner, at(0.01)), await server.openVenue(owner, at(0.02))];
-    for (const venue of [far, near]) await publishEvent(server, owner, venue);
-    const order = async () =>
-        (await server.guest.get('/events', { city: 'madrid', sort: 'nearest' })).items.map(({ venueId }) => venueId);
-    assert.deepEqual(await order(), [near.id, far.id]);
+    for (const venue of [far, near, far]) await publishEvent(server, owner, venue);
+    const query = { city: 'madrid', sort: 'nearest', limit: 1 };
+    const order = async () => (await allPages(server.guest, '/events', query)).map(({ venueId }) => venueId);
+    assert.deepEqual(await order(), [near.id, far.id, far.id]);
 
     await owner.post(`/venues/${near.id}/confirm-pin`, at(0.03));
-    assert.deepEqual(await order(), [far.id, near.id]);
+    assert.deepEqual(await order(), [far.id, far.id, near.id]);
 });

@@ -48,6 +48,10 @@ const likeAll = (text, patterns, value) =>
 /** Each word starts some word of `text`, which must begin with a space. */
 export const startsWords = (text, words, value = shown) => likeAll(text, wordStarts(words), value);
 
+/** The ids of the venues with a word of their name or cuisines that starts so. */
+export const venuesWithWord = (word) =>
+    sql`select id from venues where ${startsWords(NAME_AND_CUISINES, [word], hidden)}`;
+
 const nameHasWords = (words) => sql`${NAME} like all(${wordStarts(words)}::text[])`;
 
 // One or two Latin letters turn up inside most names, so they have to start a word. Two kanji are a word.
