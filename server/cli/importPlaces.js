@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import fs from 'node:fs';
-import { Worker } from 'node:worker_threads';
 import { CITIES, findCity } from '@city-plans/rules/cities/index.js';
 import { foldText } from '@city-plans/rules/search/fold.js';
 import { systemClock } from '../clock.js';
 import { SetupError } from '../errors.js';
 import { readOsmFile } from '../features/imports/osmFile.js';
+import { readPlacesAside } from '../features/imports/readPlacesAside.js';
 import { savePlaces } from '../features/imports/savePlaces.js';
 import { withDatabase } from './withDatabase.js';
 
@@ -34,20 +33,12 @@ function readRecords(file) {
     }
 }
 
-/** Reading opening hours takes seconds, and so does opening the embedded database: they happen side by side. */
-async function readPlacesAside(records, city) {
-    const workerData = { records, city, now: systemClock.now() };
-    const worker = new Worker(new URL('../features/imports/placesWorker.js', import.meta.url), { workerData });
-    const [read] = await once(worker, 'message');
-    return read;
-}
-
 export default async function run(file, options) {
     const city = requireCity(options.city);
     const records = readRecords(file);
     console.log(`Read ${count(records.length)} records. Importing into ${city.name}…`);
 
-    const reading = readPlacesAside(records, city);
+    const reading = readPlacesAside(records, city, systemClock.now());
     const showProgress = (done, total) => console.log(`  ${count(done)} of ${count(total)}`);
     const { added, updated, unchanged, skipped } = await withDatabase(async (ctx) =>
         savePlaces(ctx, city, await reading, showProgress),

@@ -7,6 +7,7 @@ import { SetupError } from '../../errors.js';
 import { useTestServer } from '../../testing/testServer.js';
 import { readOsmFile } from './osmFile.js';
 import { toPlace } from './osmPlaces.js';
+import { readPlacesAside } from './readPlacesAside.js';
 import { importPlaces } from './service.js';
 
 const madrid = findCity('madrid');
@@ -19,6 +20,13 @@ const bytesOf = (content) => Buffer.from(JSON.stringify(content));
 const read = (bytes) => readOsmFile(bytes).map((record) => toPlace(record, madrid, new Date('2027-01-11')));
 
 describe('reading a file', () => {
+    test('gives the same places in the same order when threads share the work', async () => {
+        const hoursOf = (id) => (id % 7 === 0 ? undefined : `Mo-Fr 09:00-${10 + (id % 13)}:00`);
+        const elements = Array.from({ length: 2500 }, (_, id) => node(id + 1, { ...TAGS, opening_hours: hoursOf(id) }));
+        const bytes = bytesOf({ elements });
+        assert.deepEqual(await readPlacesAside(readOsmFile(bytes), madrid, new Date('2027-01-11')), read(bytes));
+    });
+
     test('takes every fact that we show', () => {
         const [{ place }] = read(
             bytesOf({
