@@ -27,6 +27,12 @@ describe('reading a file', () => {
         assert.deepEqual(await readPlacesAside(readOsmFile(bytes), madrid, new Date('2027-01-11')), read(bytes));
     });
 
+    test('keeps a website with an accent, however many it has read', () => {
+        const [record] = readOsmFile(bytesOf({ elements: [node(1, { ...TAGS, website: 'https://añil.example' })] }));
+        const websites = Array.from({ length: 20_000 }, () => toPlace(record, madrid, 0).place.website);
+        assert.deepEqual([...new Set(websites)], ['https://xn--ail-7ma.example/']);
+    });
+
     test('takes every fact that we show', () => {
         const [{ place }] = read(
             bytesOf({

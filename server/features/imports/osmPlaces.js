@@ -55,8 +55,10 @@ function phoneOf(tags, city) {
 function websiteOf(tags) {
     const [first] = firstTag(tags, ['website', 'contact:website', 'url']).split(/;|\s/);
     const address = /^[a-z]+:/i.test(first) ? first : `https://${first}`;
-    if (!URL.canParse(address)) return null;
-    const { protocol, hostname, username, href } = new URL(address);
+    // Not URL.canParse: once optimised, Node 20's refuses addresses with a letter such as ó.
+    const url = URL.parse(address);
+    if (!url) return null;
+    const { protocol, hostname, username, href } = url;
     const isWebPage = /^https?:$/.test(protocol) && hostname.includes('.') && !username;
     return isWebPage && href.length <= LIMITS.website ? href : null;
 }
